@@ -1,0 +1,38 @@
+import { addTemplateEvent } from '@/domain/events/eventChanges';
+import { createEventCopy, createEventFromTemplate } from '@/domain/events/eventFactory';
+import { findEvent } from '@/domain/events/eventQueries';
+import { findRecord } from '@/domain/planner/plannerData';
+import type { CalendarSlot, CopySource } from '@/types/calendar.types';
+import type { ChangeSet, PlannerData } from '@/types/planner.types';
+import { getTimePart, joinDateTime } from '@/utils/localTime';
+
+/** Returns `undefined` when the source no longer exists. */
+export function getCopySourceTitle(
+  plannerData: PlannerData,
+  source: CopySource,
+): string | undefined {
+  return source.type === 'event'
+    ? findEvent(plannerData, source.eventId)?.title
+    : plannerData.templates.get(source.templateId)?.name;
+}
+
+/** Adds one copy of `source` at `slot`. Returns `undefined` when the source no longer exists. */
+export function addCopy(
+  plannerData: PlannerData,
+  source: CopySource,
+  { date, time }: CalendarSlot,
+  copyId: string,
+  now: Date,
+): ChangeSet | undefined {
+  if (source.type === 'event') {
+    const event = findEvent(plannerData, source.eventId);
+    if (!event) return undefined;
+    const start = joinDateTime(date, time ?? getTimePart(event.start));
+    return { events: { put: [createEventCopy(event, copyId, start)] } };
+  }
+  const template = plannerData.templates.get(source.templateId);
+  if (!template) return undefined;
+  const start = joinDateTime(date, time ?? source.defaultTime);
+  const client = findRecord(plannerData.clients, source.clientId);
+  return addTemplateEvent(template, createEventFromTemplate(template, copyId, start, client), now);
+}

@@ -1,0 +1,4 @@
+// TODO: implement.
+export function formatReminderLead(_reminderLeadMin: number, _isAllDay: boolean): string {
+  return '';
+}
