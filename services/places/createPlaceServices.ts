@@ -1,0 +1,6 @@
+// TODO: implement.
+import type { PlaceServices } from '@/types/placeServices.types';
+
+export function createPlaceServices(): PlaceServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+// TODO: implement.
+import type { ReminderServices } from '@/types/reminderServices.types';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}
