@@ -1,0 +1,77 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { SCREEN_PADDING, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/palette';
+import { useStores } from '@/hooks/useAppContext';
+import { useTheme } from '@/hooks/useTheme';
+import { useToast } from '@/hooks/useToast';
+
+const TOAST_TIMEOUT_MS = 6000;
+const TONE_ICONS = { success: 'check-circle', info: 'info', error: 'error' } as const;
+
+export function ToastHost(): ReactElement | null {
+  const { toastStore, modeStore } = useStores();
+  const toast = useStore(toastStore, (state) => state.toast);
+  const modeBarInset = useStore(modeStore, (state) => state.barInset);
+  const { hideToast } = useToast();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const inverseColors = THEME_COLORS[useTheme().scheme === 'dark' ? 'light' : 'dark'];
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, TOAST_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
+  if (!toast) return null;
+  const { message, tone, onUndo } = toast;
+  const bottom = Math.max(insets.bottom, keyboardHeight) + TAB_BAR_HEIGHT + 12 + modeBarInset;
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(180)}
+      style={{ position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, bottom }}
+    >
+      <View
+        testID="toast"
+        className="min-h-12 flex-row items-center gap-2.5 rounded-card px-4"
+        style={{ backgroundColor: inverseColors.background, boxShadow: FLOATING_SHADOW }}
+      >
+        <Icon
+          name={TONE_ICONS[tone]}
+          size={18}
+          color={tone === 'error' ? inverseColors.danger : inverseColors.foreground}
+        />
+        <AppText
+          variant="label"
+          color={inverseColors.foreground}
+          numberOfLines={4}
+          className="flex-1 py-3"
+        >
+          {message}
+        </AppText>
+        {onUndo && (
+          <Touchable
+            label="Undo"
+            onPress={() => onUndo()}
+            className="-mr-4 min-h-12 justify-center px-4"
+          >
+            <AppText variant="rowTitle" color={inverseColors.action}>
+              Undo
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}

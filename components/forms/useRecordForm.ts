@@ -1,0 +1,16 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+/** Returns a form validated by `schema`. `createInitialValues` runs once, when the editor opens. */
+export function useRecordForm<Values extends FieldValues>(
+  schema: z.ZodType<Values, Values>,
+  createInitialValues: () => NoInfer<Values>,
+): UseFormReturn<Values> {
+  const [initialValues] = useState(createInitialValues);
+  return useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues: initialValues as DefaultValues<Values>,
+  });
+}

@@ -1,0 +1,62 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useServices } from '@/hooks/useAppContext';
+
+import { ScrollScreen } from './ScrollScreen';
+import { useEditorExit } from './useEditorExit';
+
+interface EditorScreenProps<Values extends FieldValues> {
+  title: string;
+  subtitle?: string;
+  form: UseFormReturn<Values>;
+  saveLabel: string;
+  /** Receives valid values. The editor closes on true; on false it stays open with its values. */
+  onSave: (values: Values) => Promise<boolean>;
+  /** The editor closes when `onPress` resolves to true. */
+  deleteAction?: { label: string; onPress: () => Promise<boolean> };
+  children: ReactNode;
+}
+
+/** A form with Save above the keyboard. Its fields read `form` through `useController`. */
+export function EditorScreen<Values extends FieldValues>({
+  title,
+  subtitle,
+  form,
+  saveLabel,
+  onSave,
+  deleteAction,
+  children,
+}: EditorScreenProps<Values>): ReactElement {
+  const { playHaptic } = useServices();
+  const { isDirty } = useFormState({ control: form.control });
+  const exitAfter = useEditorExit(isDirty);
+  const handleSave = form.handleSubmit(
+    (values) => exitAfter(() => onSave(values)),
+    () => playHaptic('warning'),
+  );
+
+  return (
+    <FormProvider {...form}>
+      <ScrollScreen
+        title={title}
+        subtitle={subtitle}
+        headerAction={
+          deleteAction && (
+            <IconButton
+              label={deleteAction.label}
+              icon="delete-outline"
+              variant="plainDanger"
+              onPress={() => exitAfter(deleteAction.onPress)}
+            />
+          )
+        }
+        footer={<Button label={saveLabel} onPress={handleSave} />}
+      >
+        {children}
+      </ScrollScreen>
+    </FormProvider>
+  );
+}
