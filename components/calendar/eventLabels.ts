@@ -1,0 +1,35 @@
+import { formatEventSchedule } from '@/domain/events/eventTime';
+import { findSoleClient, formatEventTitle } from '@/domain/events/eventTitle';
+import type { ClockFormat } from '@/types/date.types';
+import type { CalendarEvent } from '@/types/event.types';
+import type { PlannerData } from '@/types/planner.types';
+
+export const STATUS_LABELS = {
+  scheduled: null,
+  cancelled: 'Cancelled',
+  noShow: 'No-show',
+} as const;
+
+/** Returns the first name of the event's only client, or else its title. */
+export function formatShortTitle(event: CalendarEvent, clients: PlannerData['clients']): string {
+  const clientName = findSoleClient(event, clients)?.name;
+  if (!clientName) return event.title;
+  const [firstWord = clientName] = clientName.split(' ');
+  // An abbreviation or a title, such as "J." or "Mrs", identifies nobody.
+  return /\.$|^(mr|mrs|ms|dr)$/i.test(firstWord) ? clientName : firstWord;
+}
+
+/** Returns, for example, "Maya Lind · Maths, Wed 10 Mar · 10:00 – 11:30". */
+export function formatEventAccessibilityLabel(
+  event: CalendarEvent,
+  clients: PlannerData['clients'],
+  clock: ClockFormat,
+): string {
+  return [
+    formatEventTitle(event, clients),
+    formatEventSchedule(event, clock),
+    STATUS_LABELS[event.status],
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

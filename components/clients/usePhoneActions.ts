@@ -1,0 +1,7 @@
+// TODO: implement.
+export function usePhoneActions(): {
+  callPhone: (phone: string) => void;
+  messagePhone: (phone: string) => void;
+} {
+  return { callPhone: () => undefined, messagePhone: () => undefined };
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import {
+  clamp,
+  scrollTo,
+  type SharedValue,
+  useAnimatedReaction,
+  useFrameCallback,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DRAG_STEP_MINUTES, type DragOffset } from '@/domain/calendar/eventDrag';
+
+import { GRID_HEIGHT, POINTS_PER_MINUTE } from './gridGeometry';
+import type { DragPointer } from './useEventDrag';
+import type { GridScroll } from './useGridScroll';
+
+const STEP_HEIGHT = DRAG_STEP_MINUTES * POINTS_PER_MINUTE;
+const EDGE_HEIGHT = 48;
+const MAX_SCROLL_POINTS_PER_MS = 0.5;
+
+interface DragState extends DragOffset {
+  status: DragPointer['status'];
+}
+
+/**
+ * Converts the pointer to whole days and steps, and scrolls while it is near an edge. Both run on
+ * the UI thread; React renders only when the result changes.
+ */
+export function useDragOffset(
+  pointer: SharedValue<DragPointer>,
+  { scrollRef, scrollOffset, viewportHeight }: GridScroll,
+  dayWidth: number,
+): DragState {
+  const [initialScrollOffset] = useState(() => scrollOffset.get());
+  const [state, setState] = useState<DragState>({ status: 'down', dayCount: 0, stepCount: 0 });
+
+  useAnimatedReaction(
+    () => {
+      const { status, translationX, translationY } = pointer.get();
+      const distanceY = translationY + scrollOffset.get() - initialScrollOffset;
+      return {
+        status,
+        dayCount: Math.round(translationX / dayWidth),
+        stepCount: Math.round(distanceY / STEP_HEIGHT),
+      };
+    },
+    (next, previous) => {
+      const hasChanged =
+        next.status !== previous?.status ||
+        next.dayCount !== previous.dayCount ||
+        next.stepCount !== previous.stepCount;
+      if (hasChanged) scheduleOnRN(setState, next);
+    },
+  );
+
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    const { status, viewportY, translationY } = pointer.get();
+    // Only the edge that the finger moves towards scrolls.
+    const edgeDepth =
+      translationY < 0 ? EDGE_HEIGHT - viewportY : viewportY - (viewportHeight.get() - EDGE_HEIGHT);
+    if (status !== 'moving' || edgeDepth <= 0 || Math.abs(translationY) < STEP_HEIGHT) return;
+    const distance =
+      Math.min(edgeDepth / EDGE_HEIGHT, 1) *
+      MAX_SCROLL_POINTS_PER_MS *
+      (timeSincePreviousFrame ?? 0);
+    const maxOffset = Math.max(
+      GRID_HEIGHT + EDGE_HEIGHT - viewportHeight.get(),
+      scrollOffset.get(),
+    );
+    scrollTo(
+      scrollRef,
+      0,
+      clamp(scrollOffset.get() + Math.sign(translationY) * distance, 0, maxOffset),
+      false,
+    );
+  });
+
+  return state;
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+
+import type { EventDrag } from '@/domain/calendar/eventDrag';
+import { useServices } from '@/hooks/useAppContext';
+
+/** The finger on the grid. `viewportY` is measured from the top of the scroll view. */
+export interface DragPointer {
+  status: 'down' | 'moving' | 'released' | 'cancelled';
+  translationX: number;
+  translationY: number;
+  viewportY: number;
+}
+
+interface EventDragControls {
+  drag: EventDrag | null;
+  pointer: SharedValue<DragPointer>;
+  gesture: PanGesture;
+  startDrag: (drag: EventDrag) => void;
+  endDrag: () => void;
+}
+
+const RESTING_POINTER: DragPointer = {
+  status: 'down',
+  translationX: 0,
+  translationY: 0,
+  viewportY: 0,
+};
+
+/**
+ * Tracks the finger during a drag. The pan activates only after a block's long press has called
+ * `startDrag`, so until then scrolling and paging win.
+ */
+export function useEventDrag(): EventDragControls {
+  const { playHaptic } = useServices();
+  const [drag, setDrag] = useState<EventDrag | null>(null);
+  const isDragging = useSharedValue(false);
+  const pointer = useSharedValue<DragPointer>({ ...RESTING_POINTER, status: 'cancelled' });
+
+  const gesture = Gesture.Pan()
+    .withTestId('event-drag')
+    .manualActivation(true)
+    .maxPointers(1)
+    .onBegin(() => pointer.set(RESTING_POINTER))
+    .onTouchesMove((_event, stateManager) => {
+      if (isDragging.get()) stateManager.activate();
+    })
+    .onUpdate(({ translationX, translationY, y }) =>
+      pointer.set({ status: 'moving', translationX, translationY, viewportY: y }),
+    )
+    .onFinalize((_event, isSuccessful) =>
+      pointer.set({ ...pointer.get(), status: isSuccessful ? 'released' : 'cancelled' }),
+    );
+
+  function startDrag(nextDrag: EventDrag): void {
+    playHaptic('impact');
+    isDragging.set(true);
+    setDrag(nextDrag);
+  }
+
+  function endDrag(): void {
+    isDragging.set(false);
+    setDrag(null);
+  }
+
+  return { drag, pointer, gesture, startDrag, endDrag };
+}

@@ -1,0 +1,7 @@
+// TODO: implement.
+import type { ReactElement } from 'react';
+
+/** A screen. */
+export function AboutScreen(): ReactElement | null {
+  return null;
+}

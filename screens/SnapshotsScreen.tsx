@@ -1,0 +1,7 @@
+// TODO: implement.
+import type { ReactElement } from 'react';
+
+/** A screen. */
+export function SnapshotsScreen(): ReactElement | null {
+  return null;
+}

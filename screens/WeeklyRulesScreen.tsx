@@ -1,0 +1,7 @@
+// TODO: implement.
+import type { ReactElement } from 'react';
+
+/** A screen. */
+export function WeeklyRulesScreen(): ReactElement | null {
+  return null;
+}
