@@ -1,0 +1,23 @@
+import type { LocalDateTime } from '@/types/date.types';
+
+/** The preview's query parameters, documented in CONTRIBUTING.md. */
+export interface PreviewOptions {
+  dataSetName: string | null;
+  now: LocalDateTime | null;
+  deniedPermissions: string[];
+  isOffline: boolean;
+  failWrites: boolean;
+  failReads: boolean;
+}
+
+export function parsePreviewOptions(queryString: string): PreviewOptions {
+  const parameters = new URLSearchParams(queryString);
+  return {
+    dataSetName: parameters.get('data'),
+    now: parameters.get('now'),
+    deniedPermissions: parameters.get('deny')?.split(',') ?? [],
+    isOffline: parameters.get('offline') === '1',
+    failWrites: parameters.get('failWrites') === '1',
+    failReads: parameters.get('failReads') === '1',
+  };
+}

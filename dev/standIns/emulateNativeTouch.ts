@@ -1,0 +1,33 @@
+const TAP_SLOP = 10;
+
+/** Gives the browser two behaviors that the app relies on in a phone's touch system. */
+export function emulateNativeTouch(): void {
+  let pointerDownEvent: PointerEvent | null = null;
+  document.addEventListener('pointerdown', (event) => (pointerDownEvent = event), true);
+
+  // A drag cancels the press under it.
+  document.addEventListener(
+    'click',
+    (event) => {
+      const distance = pointerDownEvent
+        ? Math.hypot(
+            event.clientX - pointerDownEvent.clientX,
+            event.clientY - pointerDownEvent.clientY,
+          )
+        : 0;
+      const isFromPointer = event.detail > 0;
+      if (isFromPointer && distance > TAP_SLOP) event.stopPropagation();
+    },
+    true,
+  );
+
+  // A dragged event keeps the touch from the scroll view.
+  document.addEventListener(
+    'touchmove',
+    (event) => {
+      if (event.cancelable && document.querySelector('[data-testid="drag-preview"]'))
+        event.preventDefault();
+    },
+    { passive: false },
+  );
+}
