@@ -1,13 +1,42 @@
-// TODO: implement.
 import type { DayMarker } from '@/types/calendar.types';
-import type { LocalDate } from '@/types/date.types';
+import type { LocalDate, LocalMonth } from '@/types/date.types';
 import type { PlannerData } from '@/types/planner.types';
+import { getLocalMonth, getMonthRange, getYear } from '@/utils/localDate';
+import { memoizeByIdentity, memoizeByValue } from '@/utils/memoize';
+import { sortByName } from '@/utils/text';
 
-/** Birthdays first. The same marker objects while the trackers, the birthdays and `today` are unchanged. */
+import { indexBirthdayMarkers } from './birthdayMarkers';
+import { indexTrackerMarkers } from './trackerMarkers';
+
+const NO_MARKERS: readonly DayMarker[] = [];
+
+const getBirthdayIndexFactory = memoizeByIdentity((birthdays: PlannerData['birthdays']) => {
+  const sortedBirthdays = sortByName(birthdays.values());
+  return memoizeByValue((year: number) => indexBirthdayMarkers(sortedBirthdays, year));
+});
+
+const getTrackerIndexFactory = memoizeByIdentity((trackers: PlannerData['trackers']) => {
+  const sortedTrackers = sortByName(trackers.values());
+  return memoizeByValue((today: LocalDate) =>
+    memoizeByValue((month: LocalMonth) =>
+      indexTrackerMarkers(sortedTrackers, getMonthRange(month), today),
+    ),
+  );
+});
+
+/**
+ * Birthdays first. Birthdays are indexed once per year and trackers once per month, so the marker
+ * objects are the same while the two collections and `today` are unchanged.
+ */
 export function getDayMarkers(
-  _records: Pick<PlannerData, 'trackers' | 'birthdays'>,
-  _date: LocalDate,
-  _today: LocalDate,
+  { trackers, birthdays }: Pick<PlannerData, 'trackers' | 'birthdays'>,
+  date: LocalDate,
+  today: LocalDate,
 ): readonly DayMarker[] {
-  return [];
+  const getYearIndex = getBirthdayIndexFactory(birthdays);
+  const getMonthIndex = getTrackerIndexFactory(trackers)(today);
+  const birthdayMarkers = getYearIndex(getYear(date))[date];
+  const trackerMarkers = getMonthIndex(getLocalMonth(date))[date];
+  if (birthdayMarkers && trackerMarkers) return [...birthdayMarkers, ...trackerMarkers];
+  return birthdayMarkers ?? trackerMarkers ?? NO_MARKERS;
 }
