@@ -86,6 +86,7 @@ module.exports = defineConfig([
     files: [
       'navigation/*Navigator.tsx',
       'dev/index.tsx',
+      'components/ics/useIcsSharing.ts',
       'test/**/*.{ts,tsx}',
       'benchmarks/**/*.{ts,tsx}',
     ],

@@ -27,6 +27,7 @@ export const MAX_INTERVAL_DAYS = 365;
 export const MAX_WEEK_DAY_COUNT = 10;
 export const MAX_MENU_PIN_COUNT = 6;
 export const MAX_COPY_COUNT = 200;
+export const MAX_COPY_RANGE_DAYS = 366;
 
 export const MAX_VOICE_NOTE_SEC = 300;
 export const MAX_MEDIA_FILE_BYTES = 5 * 1024 ** 2;

@@ -9,10 +9,12 @@ import { createMediaStandIns } from './standIns/createMediaStandIns';
 import { createPlaceStandIns } from './standIns/createPlaceStandIns';
 import { createPreviewRepository } from './standIns/createPreviewRepository';
 import { createReminderStandIns } from './standIns/createReminderStandIns';
+import { emulateNativeStyles } from './standIns/emulateNativeStyles';
 import { emulateNativeTouch } from './standIns/emulateNativeTouch';
 
 export function createBrowserServices(): Services {
   emulateNativeTouch();
+  emulateNativeStyles();
   const options = parsePreviewOptions(window.location.search);
   const coreServices = createCoreServices();
   const clockOffsetMs = options.now ? new Date(options.now).getTime() - Date.now() : 0;

@@ -5,6 +5,7 @@ export interface PreviewOptions {
   dataSetName: string | null;
   now: LocalDateTime | null;
   deniedPermissions: string[];
+  geocoderName: string | null;
   isOffline: boolean;
   failWrites: boolean;
   failReads: boolean;
@@ -16,6 +17,7 @@ export function parsePreviewOptions(queryString: string): PreviewOptions {
     dataSetName: parameters.get('data'),
     now: parameters.get('now'),
     deniedPermissions: parameters.get('deny')?.split(',') ?? [],
+    geocoderName: parameters.get('geocoder'),
     isOffline: parameters.get('offline') === '1',
     failWrites: parameters.get('failWrites') === '1',
     failReads: parameters.get('failReads') === '1',

@@ -10,17 +10,22 @@ export interface PermissionControls {
   requestAccess: () => Promise<boolean>;
 }
 
+/** After a failed read, the feature stays available and asks on first use. */
+function readStatus(permission: Permission): Promise<PermissionStatus> {
+  return permission.getStatus().catch(() => 'undetermined');
+}
+
 /** Tracks `permission` without prompting, and reads it again when the user returns from Settings. */
 export function usePermission(permission: Permission): PermissionControls {
   const [status, setStatus] = useState<PermissionStatus>('undetermined');
 
   useEffect(() => {
-    permission.getStatus().then(setStatus);
+    readStatus(permission).then(setStatus);
   }, [permission]);
-  useAppStateListener('active', () => permission.getStatus().then(setStatus));
+  useAppStateListener('active', () => readStatus(permission).then(setStatus));
 
   async function requestAccess(): Promise<boolean> {
-    const nextStatus = await permission.requestAccess();
+    const nextStatus = await permission.requestAccess().catch(() => 'denied' as const);
     setStatus(nextStatus);
     return nextStatus === 'granted';
   }

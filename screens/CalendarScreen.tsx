@@ -20,7 +20,7 @@ export function CalendarScreen(): ReactElement {
           <CalendarBody />
         </CalendarProvider>
         <EmptyCalendarHint />
-        {mode.type === 'copy' && <CopyBar source={mode.source} copyCount={mode.copyIds.length} />}
+        {mode.type === 'copy' && <CopyBar source={mode.source} copyIds={mode.copyIds} />}
         {mode.type === 'move' && <MoveBar eventId={mode.eventId} />}
       </View>
     </Screen>

@@ -37,6 +37,7 @@ const IMAGES = {
   icon: drawBackground(0) + drawMark(1.05),
   'adaptive-icon-background': drawBackground(0),
   'adaptive-icon-foreground': drawMark(0.7),
+  'notification-icon': drawMark(1.55),
   'splash-icon': drawBackground(290) + drawMark(1),
 };
 

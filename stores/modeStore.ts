@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { MAX_COPY_COUNT } from '@/constants/limits';
-import { addCopy, getCopySourceTitle } from '@/domain/calendar/copySource';
+import { addCopy, getCopySourceTitle, updateDefaultTime } from '@/domain/calendar/copySource';
 import { findEvent } from '@/domain/events/eventQueries';
 import type { CalendarMode, CalendarSlot, CopySource } from '@/types/calendar.types';
 import type { PlannerData } from '@/types/planner.types';
@@ -80,12 +80,14 @@ export function createModeStore(
       if (!changeSet) return;
       commitChanges(changeSet);
       playHaptic('impact');
-      set({
-        mode: removeMissingReferences(
-          { ...mode, copyIds: [...mode.copyIds, copyId] },
-          getPlannerData(),
-        ),
-      });
+      if (getPlannerData().events.has(copyId))
+        set({
+          mode: {
+            ...mode,
+            source: updateDefaultTime(getPlannerData(), mode.source, slot),
+            copyIds: [...mode.copyIds, copyId],
+          },
+        });
     }
 
     function undoCopy(): void {

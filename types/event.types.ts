@@ -87,6 +87,9 @@ export const calendarEventSchema = scheduledFieldsSchema
     WHOLE_DAYS_ISSUE,
   );
 
+/** Also accepts the id of an unstored occurrence. */
+export const eventFormSchema = calendarEventSchema.safeExtend({ id: z.string() });
+
 export const weeklyRuleSchema = scheduledFieldsSchema
   .extend({
     /** ISO weekdays: Monday is 1. */

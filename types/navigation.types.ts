@@ -1,8 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { LocalDateTime, LocalMonth } from './date.types';
+import type { LocalDate, LocalDateTime, LocalMonth } from './date.types';
 import type { CalendarEvent, Template, WeeklyRule } from './event.types';
+import type { Coordinates } from './location.types';
 
 export type TabParamList = {
   Calendar: undefined;
@@ -28,9 +29,12 @@ export type RootStackParamList = {
   TrackerEditor: { trackerId?: string };
   ClientDetail: { clientId: string; statementMonth?: LocalMonth };
   ClientEditor: { clientId?: string };
+  /** Edits the client's rate that starts on `fromDate`, or else adds one from that date. */
+  RateEditor: { clientId: string; fromDate: LocalDate };
   Locations: undefined;
   /** A `locationId` that no record has yet creates the location under that id. */
-  LocationEditor: { locationId?: string; name?: string };
+  LocationEditor: { locationId?: string; name?: string; pin?: Coordinates };
+  LocationMap: { locationId: string; pin: Coordinates | null };
   Birthdays: undefined;
   BirthdayEditor: { birthdayId?: string };
   Overview: undefined;

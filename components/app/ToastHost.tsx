@@ -13,14 +13,16 @@ import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/palette';
 import { useStores } from '@/hooks/useAppContext';
 import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
+import { findTopSheet } from '@/stores/overlayStore';
 
 const TOAST_TIMEOUT_MS = 6000;
 const TONE_ICONS = { success: 'check-circle', info: 'info', error: 'error' } as const;
 
 export function ToastHost(): ReactElement | null {
-  const { toastStore, modeStore } = useStores();
+  const { toastStore, modeStore, overlayStore } = useStores();
   const toast = useStore(toastStore, (state) => state.toast);
   const modeBarInset = useStore(modeStore, (state) => state.barInset);
+  const hasOpenSheet = useStore(overlayStore, (state) => findTopSheet(state) !== undefined);
   const { hideToast } = useToast();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -37,10 +39,18 @@ export function ToastHost(): ReactElement | null {
   const { message, tone, onUndo } = toast;
   const bottom = Math.max(insets.bottom, keyboardHeight) + TAB_BAR_HEIGHT + 12 + modeBarInset;
 
+  // A sheet's buttons are at the bottom.
+  const verticalPosition = hasOpenSheet ? { top: insets.top + 8 } : { bottom };
+
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}
-      style={{ position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, bottom }}
+      style={{
+        position: 'absolute',
+        left: SCREEN_PADDING,
+        right: SCREEN_PADDING,
+        ...verticalPosition,
+      }}
     >
       <View
         testID="toast"

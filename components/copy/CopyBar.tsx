@@ -2,39 +2,78 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { getCopySourceTitle } from '@/domain/calendar/copySource';
+import { findRecord } from '@/domain/planner/plannerData';
 import { useCalendarState, useModeActions } from '@/hooks/useCalendar';
 import { usePlannerData } from '@/hooks/usePlanner';
+import { useSheet } from '@/hooks/useSheet';
 import type { CopySource } from '@/types/calendar.types';
 import { formatCount } from '@/utils/text';
 
+import { CopyShortcuts } from './CopyShortcuts';
 import { ModeBar } from './ModeBar';
 import { TARGET_HINTS } from './targetHints';
+import { TemplateSourceSheet } from './TemplateSourceSheet';
 
 interface CopyBarProps {
   source: CopySource | null;
-  copyCount: number;
+  copyIds: readonly string[];
 }
 
-export function CopyBar({ source, copyCount }: CopyBarProps): ReactElement {
+export function CopyBar({ source, copyIds }: CopyBarProps): ReactElement {
   const { exitMode, undoCopy } = useModeActions();
+  const { openSheet } = useSheet();
   const view = useCalendarState((state) => state.view);
   const sourceTitle = usePlannerData(
     (plannerData) => source && getCopySourceTitle(plannerData, source),
   );
+  const client = usePlannerData(({ clients }) =>
+    source?.type === 'template' ? findRecord(clients, source.clientId) : undefined,
+  );
+  const hasSingleSource = usePlannerData(({ events }) =>
+    copyIds.every((copyId) => events.get(copyId)?.title === sourceTitle),
+  );
   const actions = (
     <>
-      {copyCount > 0 && (
+      {copyIds.length > 0 && (
         <Button label="Undo" size="compact" variant="gradientSecondary" onPress={undoCopy} />
       )}
       <Button label="Done" size="compact" variant="gradientPrimary" onPress={exitMode} />
     </>
   );
 
-  if (!sourceTitle)
-    return <ModeBar title="Copy mode" hint="Tap an event to copy it" actions={actions} />;
-  const title =
-    copyCount === 0
-      ? `Copying ${sourceTitle}`
-      : `${formatCount(copyCount, 'copy', 'copies')} of ${sourceTitle}`;
-  return <ModeBar title={title} hint={TARGET_HINTS[view]} actions={actions} />;
+  if (!source) {
+    return (
+      <ModeBar
+        title="Copy mode"
+        hint={
+          view === 'day' || view === 'week'
+            ? 'Tap an event to copy it'
+            : 'Open a day to pick an event'
+        }
+        actions={actions}
+      >
+        <CopyShortcuts />
+      </ModeBar>
+    );
+  }
+
+  const counter =
+    formatCount(copyIds.length, 'copy', 'copies') + (hasSingleSource ? ` of ${sourceTitle}` : '');
+  return (
+    <ModeBar
+      title={copyIds.length === 0 ? `Copying ${sourceTitle}` : counter}
+      hint={TARGET_HINTS[view] + (client ? ` for ${client.name}` : '')}
+      actions={actions}
+    >
+      {source.type === 'template' && (
+        <Button
+          label={hasSingleSource ? 'Switch template' : `${sourceTitle} · Switch template`}
+          icon="swap-horiz"
+          size="compact"
+          variant="gradientSecondary"
+          onPress={() => openSheet(<TemplateSourceSheet clientId={source.clientId} />)}
+        />
+      )}
+    </ModeBar>
+  );
 }

@@ -1,7 +1,10 @@
-// TODO: implement.
+import { useSheet } from '@/hooks/useSheet';
 import type { Client } from '@/types/client.types';
 
-/** Returns a function that starts copy mode for a client. */
+import { TemplateSourceSheet } from './TemplateSourceSheet';
+
+/** Returns a function that asks for a template and starts copy mode for a client. */
 export function useClientBooking(): (client: Client) => void {
-  return () => undefined;
+  const { openSheet } = useSheet();
+  return (client) => openSheet(<TemplateSourceSheet clientId={client.id} />);
 }

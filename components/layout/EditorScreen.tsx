@@ -1,9 +1,16 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
+import {
+  type FieldErrors,
+  type FieldValues,
+  FormProvider,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/useAppContext';
+import { useToast } from '@/hooks/useToast';
 
 import { ScrollScreen } from './ScrollScreen';
 import { useEditorExit } from './useEditorExit';
@@ -33,10 +40,16 @@ export function EditorScreen<Values extends FieldValues>({
   const { playHaptic } = useServices();
   const { isDirty } = useFormState({ control: form.control });
   const exitAfter = useEditorExit(isDirty);
-  const handleSave = form.handleSubmit(
-    (values) => exitAfter(() => onSave(values)),
-    () => playHaptic('warning'),
-  );
+  const { showToast } = useToast();
+
+  /** The invalid field can be scrolled out of view. */
+  function showFirstError(errors: FieldErrors<Values>): void {
+    const [firstError] = Object.values(errors);
+    playHaptic('warning');
+    showToast({ message: `Not saved. ${firstError?.message}.`, tone: 'error' });
+  }
+
+  const handleSave = form.handleSubmit((values) => exitAfter(() => onSave(values)), showFirstError);
 
   return (
     <FormProvider {...form}>

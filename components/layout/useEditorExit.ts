@@ -3,6 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useDialogs } from '@/components/sheets/useDialogs';
 
+export const DISCARD_CONFIRMATION = {
+  title: 'Discard changes?',
+  message: "What you changed here won't be saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
 /**
  * Asks before the screen is left with unsaved changes. Returns a function that runs an action,
  * one at a time, and leaves without asking when the action resolves to true.
@@ -16,12 +23,7 @@ export function useEditorExit(
   const isBusyRef = useRef(false);
 
   usePreventRemove(hasChanges && !isFinished, async ({ data }) => {
-    const isConfirmed = await confirmAction({
-      title: 'Discard changes?',
-      message: "What you changed here won't be saved.",
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-    });
+    const isConfirmed = await confirmAction(DISCARD_CONFIRMATION);
     if (isConfirmed) navigation.dispatch(data.action);
   });
 

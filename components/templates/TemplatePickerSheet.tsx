@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Sheet } from '@/components/sheets/Sheet';
@@ -10,11 +10,13 @@ import { useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import { useTemplatePlanning } from '@/hooks/useTemplatePlanning';
 import type { CalendarSlot } from '@/types/calendar.types';
+import type { Client } from '@/types/client.types';
 import type { Template } from '@/types/event.types';
 import { formatDate, formatTime } from '@/utils/dateFormat';
 import { getTimePart, joinDateTime } from '@/utils/localTime';
 import { joinDetails } from '@/utils/text';
 
+import { RecentClientRow } from './RecentClientRow';
 import { TemplateGrid } from './TemplateGrid';
 
 /** The slot's time wins over a template's default start, and that over the next half hour. */
@@ -22,11 +24,16 @@ export function TemplatePickerSheet({ date, time }: CalendarSlot): ReactElement 
   const navigation = useNavigation();
   const { closeSheet } = useSheet();
   const planTemplate = useTemplatePlanning();
+  const [client, setClient] = useState<Client>();
   const clock = useSetting('clock');
   const nextSlotTime = getNextSlotTime(getTimePart(useNow()));
 
   function addEvent(template: Template): void {
-    planTemplate(template, joinDateTime(date, time ?? template.defaultStart ?? nextSlotTime));
+    planTemplate(
+      template,
+      joinDateTime(date, time ?? template.defaultStart ?? nextSlotTime),
+      client,
+    );
   }
 
   function openEventEditor(): void {
@@ -47,6 +54,7 @@ export function TemplatePickerSheet({ date, time }: CalendarSlot): ReactElement 
       title="Add event"
       subtitle={joinDetails(formatDate(date, 'weekdayDayMonth'), time && formatTime(time, clock))}
     >
+      <RecentClientRow value={client} onChange={setClient} />
       <TemplateGrid onSelect={(template) => closeSheet(() => addEvent(template))} />
       <View className="flex-row flex-wrap gap-2">
         <Button

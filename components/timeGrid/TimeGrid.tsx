@@ -70,6 +70,7 @@ export function TimeGrid({ width }: TimeGridProps): ReactElement {
                 pager={pager}
                 width={pageWidth}
                 height={GRID_HEIGHT}
+                priorityGesture={gesture}
                 renderPage={(period) => (
                   <TimeGridPage {...period} width={pageWidth} onDragStart={startDrag} />
                 )}

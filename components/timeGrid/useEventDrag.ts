@@ -21,6 +21,8 @@ interface EventDragControls {
   endDrag: () => void;
 }
 
+/** The distance at which `Pressable` cancels a long press. */
+const LONG_PRESS_SLOP = 10;
 const RESTING_POINTER: DragPointer = {
   status: 'down',
   translationX: 0,
@@ -35,6 +37,8 @@ const RESTING_POINTER: DragPointer = {
 export function useEventDrag(): EventDragControls {
   const { playHaptic } = useServices();
   const [drag, setDrag] = useState<EventDrag | null>(null);
+  // The gesture's own translation omits the movement before it activates.
+  const origin = useSharedValue({ x: 0, y: 0 });
   const isDragging = useSharedValue(false);
   const pointer = useSharedValue<DragPointer>({ ...RESTING_POINTER, status: 'cancelled' });
 
@@ -42,12 +46,23 @@ export function useEventDrag(): EventDragControls {
     .withTestId('event-drag')
     .manualActivation(true)
     .maxPointers(1)
-    .onBegin(() => pointer.set(RESTING_POINTER))
-    .onTouchesMove((_event, stateManager) => {
-      if (isDragging.get()) stateManager.activate();
+    .onBegin(({ x, y }) => {
+      origin.set({ x, y });
+      pointer.set(RESTING_POINTER);
     })
-    .onUpdate(({ translationX, translationY, y }) =>
-      pointer.set({ status: 'moving', translationX, translationY, viewportY: y }),
+    .onTouchesMove(({ allTouches }, stateManager) => {
+      const { x, y } = origin.get();
+      if (isDragging.get()) stateManager.activate();
+      else if (allTouches.some((touch) => Math.hypot(touch.x - x, touch.y - y) > LONG_PRESS_SLOP))
+        stateManager.fail();
+    })
+    .onUpdate(({ x, y }) =>
+      pointer.set({
+        status: 'moving',
+        translationX: x - origin.get().x,
+        translationY: y - origin.get().y,
+        viewportY: y,
+      }),
     )
     .onFinalize((_event, isSuccessful) =>
       pointer.set({ ...pointer.get(), status: isSuccessful ? 'released' : 'cancelled' }),

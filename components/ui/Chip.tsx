@@ -41,7 +41,7 @@ export function Chip({
           isSelected ? 'border-action bg-action' : 'border-border bg-surface',
         )}
       >
-        {leading}
+        {leading && <View className="-ml-1.5">{leading}</View>}
         <AppText
           variant="chip"
           tone={isSelected ? 'onAction' : 'foregroundSecondary'}

@@ -13,6 +13,8 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  /** A multiline field that starts at the height of one line. */
+  isCompact?: boolean;
   errorMessage?: string | null;
   icon?: IconName;
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ const { fontFamily, fontSize } = TEXT_STYLES.body;
 export function TextField({
   label,
   isLabelHidden,
+  isCompact,
   errorMessage,
   icon,
   trailing,
@@ -35,6 +38,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const multilineClassName = isCompact ? 'max-h-32 min-h-12 py-3.5' : 'max-h-48 min-h-22 py-3';
   const validBorderColor = isFocused ? colors.action : colors.border;
 
   return (
@@ -65,8 +69,8 @@ export function TextField({
             onBlur?.(event);
           }}
           className={clsx(
-            'min-w-0 flex-1 py-3 pr-3.5 pl-0 outline-0',
-            inputProps.multiline ? 'max-h-48 min-h-22' : 'min-h-12',
+            'min-w-0 flex-1 pr-3.5 pl-0 outline-0',
+            inputProps.multiline ? multilineClassName : 'min-h-12 py-3',
           )}
           style={{ fontFamily, fontSize, color: colors.foreground }}
         />

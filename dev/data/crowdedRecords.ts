@@ -3,7 +3,7 @@ import times from 'lodash/times';
 import { EVENT_COLORS } from '@/constants/palette';
 import type { LocalDate } from '@/types/date.types';
 import type { PlannerRecords } from '@/types/planner.types';
-import { addDays, getDayOfMonth, getMonthNumber } from '@/utils/localDate';
+import { addDays, getDayOfMonth, getLocalMonth, getMonthNumber } from '@/utils/localDate';
 import { addMinutes, joinDateTime, MINUTES_PER_DAY } from '@/utils/localTime';
 
 import {
@@ -40,6 +40,10 @@ export function createCrowdedRecords(today: LocalDate): PlannerRecords {
       name: LONG_NAME,
       phone: '+1 555 0199',
       note: comment,
+      rates: [
+        { fromDate: '2020-01-01', amountMinorUnits: 12_500_000, currency: 'VND', unit: 'visit' },
+      ],
+      payments: [{ month: getLocalMonth(today), amountMinorUnits: 12_500_000 }],
     }),
   );
   records.locations.push(
@@ -95,6 +99,8 @@ export function createCrowdedRecords(today: LocalDate): PlannerRecords {
       ...longFields,
       title: LONG_TITLE,
       start: joinDateTime(today, '09:45'),
+      voiceNoteUri: 'media/missing.m4a',
+      voiceNoteSec: 42,
       durationMin: 120,
     }),
     createEventFixture({

@@ -1,6 +1,7 @@
 const TAP_SLOP = 10;
+const DRAG_PREVIEW_SELECTOR = '[data-testid="drag-preview"]';
 
-/** Gives the browser two behaviors that the app relies on in a phone's touch system. */
+/** Gives the browser the behaviors that the app relies on in a phone's touch system. */
 export function emulateNativeTouch(): void {
   let pointerDownEvent: PointerEvent | null = null;
   document.addEventListener('pointerdown', (event) => (pointerDownEvent = event), true);
@@ -21,12 +22,25 @@ export function emulateNativeTouch(): void {
     true,
   );
 
+  // A view that clips its content never scrolls, not even to reveal a focused control.
+  document.addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflow === 'hidden' &&
+        !target.querySelector(DRAG_PREVIEW_SELECTOR)
+      )
+        target.scrollTo(0, 0);
+    },
+    true,
+  );
+
   // A dragged event keeps the touch from the scroll view.
   document.addEventListener(
     'touchmove',
     (event) => {
-      if (event.cancelable && document.querySelector('[data-testid="drag-preview"]'))
-        event.preventDefault();
+      if (event.cancelable && document.querySelector(DRAG_PREVIEW_SELECTOR)) event.preventDefault();
     },
     { passive: false },
   );

@@ -36,3 +36,18 @@ export function addCopy(
   const client = findRecord(plannerData.clients, source.clientId);
   return addTemplateEvent(template, createEventFromTemplate(template, copyId, start, client), now);
 }
+
+/** A template without a default start follows the time at which it was last planned. */
+export function updateDefaultTime(
+  plannerData: PlannerData,
+  source: CopySource,
+  { time }: CalendarSlot,
+): CopySource {
+  if (
+    source.type === 'event' ||
+    !time ||
+    plannerData.templates.get(source.templateId)?.defaultStart
+  )
+    return source;
+  return { ...source, defaultTime: time };
+}

@@ -1,0 +1,19 @@
+import type { LocalTime } from '@/types/date.types';
+import type { Template } from '@/types/event.types';
+import type { PlannerData } from '@/types/planner.types';
+import { getTimePart } from '@/utils/localTime';
+
+const FALLBACK_TIME = '09:00';
+
+/** Returns the template's default start, or else the start time of its latest event, or else 09:00. */
+export function getTemplateTime(template: Template, events: PlannerData['events']): LocalTime {
+  if (template.defaultStart) return template.defaultStart;
+  const latestStart = events.reduce(
+    (start, event) =>
+      event.templateId === template.id && !event.allDay && event.start > start
+        ? event.start
+        : start,
+    '',
+  );
+  return latestStart ? getTimePart(latestStart) : FALLBACK_TIME;
+}
