@@ -9,6 +9,8 @@ const UNTRANSPILED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   '@maplibre/maplibre-react-native',
+  '@mapbox',
+  'pbf',
 ];
 
 /**

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { POINTS_PER_MINUTE } from '@/components/timeGrid/gridGeometry';
 import { toMinuteOfDay } from '@/utils/localTime';
 
-import { pressElement, toggleSwitch } from './interactions';
+import { longPressButton, pressElement, toggleSwitch } from './interactions';
 import { advanceTime } from './renderApp';
 
 export function listVisibleDates() {
@@ -21,7 +21,8 @@ export function listBlockLabels(date) {
     .map((block) => block.props.accessibilityLabel);
 }
 
-export async function pressSlot(date, time) {
+/** Puts a finger on a slot, and returns the function that lifts it. */
+export function prepareSlotPress(date, time) {
   const columnWidth = screen.getByTestId(`column-${date}`).props.style.width;
   const nativeEvent = {
     locationX: (listVisibleDates().indexOf(date) + 0.5) * columnWidth,
@@ -29,7 +30,12 @@ export async function pressSlot(date, time) {
   };
   const slots = screen.getByTestId('time-grid-slots');
   fireEvent(slots, 'pressIn', { nativeEvent });
-  await pressElement(slots);
+  return () => pressElement(slots);
+}
+
+export function pressSlot(date, time) {
+  const releasePress = prepareSlotPress(date, time);
+  return releasePress();
 }
 
 /** Presses a cell of the month view, or a date above the week view. */
@@ -54,4 +60,18 @@ export async function swipePage(direction) {
     ]);
   });
   await advanceTime(400);
+}
+
+/** Returns the drag gesture's callbacks. `fireGestureHandler` cannot pause for the long press. */
+export function getDragHandlers() {
+  return getByGestureTestId('event-drag').handlers;
+}
+
+export async function dragBlock(name, { dayCount, minuteCount }) {
+  const columnWidth = screen.getAllByTestId(/^column-/)[0].props.style.width;
+  getDragHandlers().onBegin({ x: 0, y: 0 });
+  await longPressButton(name);
+  getDragHandlers().onUpdate({ x: dayCount * columnWidth, y: minuteCount * POINTS_PER_MINUTE });
+  getDragHandlers().onFinalize({}, true);
+  await advanceTime(50);
 }

@@ -2,10 +2,24 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 // `name` is a string or a RegExp, matched against the accessibility label or the text.
 
-export async function pressElement(element) {
+let touchCount = 0;
+
+/** Runs the events of one touch, and waits for the updates that they cause. */
+export async function performTouch(fireEvents) {
+  touchCount++;
   await act(async () => {
-    fireEvent.press(element);
+    fireEvents();
   });
+}
+
+export async function countTouches(runInteractions) {
+  const initialCount = touchCount;
+  await runInteractions();
+  return touchCount - initialCount;
+}
+
+export function pressElement(element) {
+  return performTouch(() => fireEvent.press(element));
 }
 
 export function pressButton(name) {
@@ -20,10 +34,9 @@ export function pressCheckbox(name) {
   return pressElement(screen.getByRole('checkbox', { name }));
 }
 
-export async function longPressButton(name) {
-  await act(async () => {
-    fireEvent(screen.getByRole('button', { name }), 'longPress');
-  });
+export function longPressButton(name) {
+  const button = screen.getByRole('button', { name });
+  return performTouch(() => fireEvent(button, 'longPress', { nativeEvent: { locationY: 0 } }));
 }
 
 export function toggleSwitch(name) {
@@ -42,7 +55,7 @@ export function openTab(name) {
 
 export async function openMenuSection(name) {
   await pressButton('Menu');
-  await pressElement(screen.getByRole('link', { name }));
+  await pressElement(screen.getByRole('link', { name: new RegExp(`^${name}`) }));
 }
 
 /** Presses the button `name` and answers the date or time picker that it opens with `value`. */

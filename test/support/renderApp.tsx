@@ -14,19 +14,20 @@ export async function renderApp({
   records = undefined,
   now = DEFAULT_NOW,
   services = createFakeServices(records),
+  wrapper = undefined,
 } = {}) {
   jest.useFakeTimers({ now: new Date(now), doNotFake: ['nextTick', 'queueMicrotask'] });
   jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  await mountApp(services);
+  await mountApp(services, wrapper);
   return services;
 }
 
-async function mountApp(services) {
+async function mountApp(services, wrapper?) {
   const App = createApp(services);
-  render(<App />);
+  render(<App />, { wrapper });
   await act(async () => {});
 }
 

@@ -1,6 +1,10 @@
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// Reanimated follows a scroll offset by the view's native tag, which the mock lacks.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 jest.mock(
   'react-native-safe-area-context',
