@@ -6,7 +6,11 @@ import { createLocalDate, getYear } from '@/utils/localDate';
 import { getAge, getBirthdayDate } from './birthdayDates';
 
 /** Returns, for example, "29 February" or "29 February 2000". */
-export function formatBirthDate({ day, month, year }: Birthday): string {
+export function formatBirthDate({
+  day,
+  month,
+  year,
+}: Pick<Birthday, 'day' | 'month' | 'year'>): string {
   const dayMonthText = formatDate(createLocalDate(LEAP_YEAR, month, day), 'dayMonth');
   return year === null ? dayMonthText : `${dayMonthText} ${year}`;
 }
