@@ -8,12 +8,13 @@ import { SharedFormFields } from '@/components/forms/SharedFormFields';
 import { useRecordForm } from '@/components/forms/useRecordForm';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { TemplateField } from '@/components/templates/TemplateField';
+import { useVoiceRecording } from '@/components/voice/useVoiceRecording';
 import { VoiceNoteField } from '@/components/voice/VoiceNoteField';
 import { createEvent } from '@/domain/events/eventFactory';
 import { findEvent } from '@/domain/events/eventQueries';
 import { useServices } from '@/hooks/useAppContext';
 import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
-import { calendarEventSchema } from '@/types/event.types';
+import { type CalendarEvent, eventFormSchema } from '@/types/event.types';
 import type { RootScreenProps } from '@/types/navigation.types';
 import { toLocalDateTime } from '@/utils/localTime';
 
@@ -25,18 +26,27 @@ export function EventEditorScreen({ route }: RootScreenProps<'EventEditor'>): Re
     eventId ? findEvent(plannerData, eventId) : undefined,
   );
   const form = useRecordForm(
-    calendarEventSchema,
+    eventFormSchema,
     () =>
       event ?? createEvent({ id: createId(), start: toLocalDateTime(clock.getNow()), ...draft }),
   );
   const isAllDay = useWatch({ control: form.control, name: 'allDay' });
+  const voiceRecording = useVoiceRecording(form);
+
+  async function handleSave(values: CalendarEvent): Promise<boolean> {
+    if (!(await voiceRecording.finishRecording())) return false;
+    // `values` was read before a recording in progress became a note.
+    const { voiceNoteUri, voiceNoteSec } = form.getValues();
+    const editedEvent = { ...values, voiceNoteUri, voiceNoteSec };
+    return event ? updateEvent(editedEvent) : addEvent(editedEvent);
+  }
 
   return (
     <EditorScreen
       title={event ? 'Edit event' : 'New event'}
       form={form}
       saveLabel="Save event"
-      onSave={event ? updateEvent : addEvent}
+      onSave={handleSave}
       deleteAction={event && { label: 'Delete event', onPress: () => removeEvent(event) }}
     >
       <FormTextField
@@ -49,7 +59,7 @@ export function EventEditorScreen({ route }: RootScreenProps<'EventEditor'>): Re
       />
       <EventStartFields />
       <SharedFormFields isAllDay={isAllDay} groupTitle="Details" firstRow={<TemplateField />} />
-      <VoiceNoteField />
+      <VoiceNoteField controls={voiceRecording} />
     </EditorScreen>
   );
 }
