@@ -2,9 +2,8 @@ import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { Screen } from '@/components/layout/Screen';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { EVENT_COLORS } from '@/constants/palette';
+import { RecoveryScreen } from '@/components/backup/RecoveryScreen';
+import { useSnapshots } from '@/components/backup/useSnapshots';
 import { useStores } from '@/hooks/useAppContext';
 import { usePlannerActions } from '@/hooks/usePlanner';
 
@@ -18,7 +17,8 @@ interface PlannerGateProps {
 export function PlannerGate({ children }: PlannerGateProps): ReactNode {
   const loadStatus = useStore(useStores().plannerStore, (state) => state.loadStatus);
   const { loadPlanner } = usePlannerActions();
-  const isReady = useAppFonts() && loadStatus !== 'loading';
+  const listing = useSnapshots();
+  const isReady = useAppFonts() && loadStatus !== 'loading' && listing.status !== 'loading';
 
   useEffect(() => {
     loadPlanner();
@@ -29,16 +29,9 @@ export function PlannerGate({ children }: PlannerGateProps): ReactNode {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (loadStatus === 'loaded' || loadStatus === 'empty') return children;
-  return (
-    <Screen>
-      <EmptyState
-        icon="error-outline"
-        color={EVENT_COLORS.red}
-        title="Couldn't open your planner"
-        message="Nothing was changed or deleted."
-        action={{ label: 'Try again', onPress: loadPlanner }}
-      />
-    </Screen>
-  );
+  if (loadStatus === 'loaded') return children;
+  // Android deletes a database that it cannot open; only a snapshot tells that from a new install.
+  const isFreshInstall =
+    loadStatus === 'empty' && listing.status === 'loaded' && listing.snapshots.length === 0;
+  return isFreshInstall ? children : <RecoveryScreen cause={loadStatus} />;
 }
