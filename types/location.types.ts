@@ -1,15 +1,25 @@
 import { z } from 'zod';
 
-import { idSchema, nameSchema, noteSchema } from './field.schemas';
+import { idSchema, instantSchema, nameSchema, noteSchema } from './field.schemas';
+
+export const MISSING_DESTINATION_MESSAGE = 'Enter an address or add coordinates';
+
+/** WGS 84 decimal degrees. */
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
 
 export const savedLocationSchema = z
   .object({
     id: idSchema,
     name: nameSchema,
-    lat: z.number().min(-90).max(90).nullable(),
-    lng: z.number().min(-180).max(180).nullable(),
+    lat: coordinatesSchema.shape.lat.nullable(),
+    lng: coordinatesSchema.shape.lng.nullable(),
     address: noteSchema,
     placeId: z.string().nullable(),
+    /** Absent unless the location was created in the editor. */
+    createdAt: instantSchema.optional(),
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
     path: ['lat'],
@@ -17,7 +27,8 @@ export const savedLocationSchema = z
   })
   .refine(({ lat, address }) => lat !== null || address !== null, {
     path: ['address'],
-    error: 'Enter an address or add coordinates',
+    error: MISSING_DESTINATION_MESSAGE,
   });
 
+export type Coordinates = z.infer<typeof coordinatesSchema>;
 export type SavedLocation = z.infer<typeof savedLocationSchema>;
