@@ -8,7 +8,7 @@ const { withUniwindConfig } = require('uniwind/metro');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  config.resolver.assetExts.push('pmtiles', 'pbf');
+  config.resolver.assetExts.push('pmtiles', 'pbf', 'txt');
   // uniwind resolves both paths against the working directory, the repository root.
   return withUniwindConfig(config, {
     cssEntryFile: './global.css',
