@@ -1,10 +1,12 @@
 import { registerDevMenuItems } from 'expo-dev-client';
 
 import { createDeviceServices } from '@/services/createDeviceServices';
+import { createConfiguredGeocoder } from '@/services/places/photonSearch.service';
 import type { Services } from '@/types/services.types';
 import { toLocalDate } from '@/utils/localDate';
 
 import { DATA_SETS } from './data/dataSets';
+import { fixedPlaceSearch } from './standIns/fixedPlaceSearch';
 
 export function createPhoneServices(): Services {
   const services = createDeviceServices();
@@ -19,5 +21,5 @@ export function createPhoneServices(): Services {
       },
     })),
   );
-  return services;
+  return { ...services, placeSearch: createConfiguredGeocoder() ?? fixedPlaceSearch };
 }
