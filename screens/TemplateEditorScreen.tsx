@@ -11,34 +11,55 @@ import { TemplateIconField } from '@/components/templates/TemplateIconField';
 import { useTemplateDeletion } from '@/components/templates/useTemplateDeletion';
 import { CardGroup } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TemplateWeeklyFields } from '@/components/weekly/TemplateWeeklyFields';
 import { formatEventStart } from '@/domain/events/eventTime';
 import { findRecord } from '@/domain/planner/plannerData';
 import { createTemplate } from '@/domain/templates/templateFactory';
+import { getFirstUnstartedDate } from '@/domain/weekly/ruleDates';
+import {
+  applyWeeklyOption,
+  findPrimaryRule,
+  getWeeklyTime,
+  templateFormSchema,
+  type TemplateFormValues,
+} from '@/domain/weekly/templateRules';
 import { useServices } from '@/hooks/useAppContext';
 import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
 import { usePlannerActions, useSetting } from '@/hooks/usePlanner';
 import { useTemplatePlanning } from '@/hooks/useTemplatePlanning';
-import { type Template, templateSchema } from '@/types/event.types';
 import type { RootScreenProps } from '@/types/navigation.types';
+import { getDatePart, getTimePart, toLocalDateTime } from '@/utils/localTime';
 
 export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'>): ReactElement {
   const { templateId, draft, firstEventStart } = route.params;
   const { clock, createId } = useServices();
-  const { commitChanges } = usePlannerActions();
+  const { commitChanges, getPlannerData } = usePlannerActions();
   const clockFormat = useSetting('clock');
   const planTemplate = useTemplatePlanning();
   const deleteTemplate = useTemplateDeletion();
   const template = useInitialPlannerData(({ templates }) => findRecord(templates, templateId));
-  const form = useRecordForm(
-    templateSchema,
-    () => template ?? createTemplate(createId(), clock.getNow(), draft),
+  const primaryRule = useInitialPlannerData(
+    (plannerData) =>
+      template && findPrimaryRule(plannerData, template, toLocalDateTime(clock.getNow())),
   );
+  const form = useRecordForm(templateFormSchema, () => ({
+    ...(template ?? createTemplate(createId(), clock.getNow(), draft)),
+    weekdays: primaryRule?.weekdays ?? [],
+    weeklyTime: firstEventStart ? getTimePart(firstEventStart) : (primaryRule?.time ?? null),
+  }));
   const { field: defaultStart } = useController({ control: form.control, name: 'defaultStart' });
   const { field: pinned } = useController({ control: form.control, name: 'pinned' });
 
-  function saveTemplate(values: Template): Promise<boolean> {
-    if (firstEventStart) return planTemplate(values, firstEventStart);
-    return commitChanges({ templates: { put: [values] } }, `${values.name} saved`);
+  function saveTemplate({ weekdays, weeklyTime, ...values }: TemplateFormValues): Promise<boolean> {
+    const now = toLocalDateTime(clock.getNow());
+    const time = getWeeklyTime(weeklyTime, values.defaultStart);
+    const startDate = firstEventStart
+      ? getDatePart(firstEventStart)
+      : getFirstUnstartedDate(time, now);
+    const weeklyOption = { ruleId: primaryRule?.id, weekdays, time, startDate };
+    if (firstEventStart) return planTemplate(values, firstEventStart, undefined, weeklyOption);
+    const ruleChanges = applyWeeklyOption(getPlannerData(), values, weeklyOption, now, createId);
+    return commitChanges({ ...ruleChanges, templates: { put: [values] } }, `${values.name} saved`);
   }
 
   return (
@@ -79,6 +100,7 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
           />
         }
       />
+      <TemplateWeeklyFields primaryRuleId={primaryRule?.id} />
       <CardGroup>
         <SwitchRow
           icon="push-pin"
