@@ -1,6 +1,7 @@
-// TODO: implement.
 import type { ReminderServices } from '@/types/reminderServices.types';
 
+import { createLocalNotifications } from './notifications.service';
+
 export function createReminderServices(): ReminderServices {
-  return {};
+  return { notifications: createLocalNotifications() };
 }
