@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { type Client, type ClientRate, clientRateSchema } from '@/types/client.types';
+import type { LocalDate } from '@/types/date.types';
+
+import { formatPlainAmount } from './money';
+import { parseAmount } from './parseAmount';
+import { findRate, findRatesError, omitRate } from './rates';
+
+const rateFieldsSchema = clientRateSchema
+  .omit({ amountMinorUnits: true })
+  .extend({ amountText: z.string() });
+
+export type RateFormValues = z.infer<typeof rateFieldsSchema>;
+
+/** A new rate keeps the unit and the currency of the rate that it follows. */
+export function createRateFormValues(
+  client: Client,
+  fromDate: LocalDate,
+  defaultCurrency: string,
+): RateFormValues {
+  const rate = findRate(client.rates, fromDate);
+  return {
+    fromDate,
+    amountText: rate?.fromDate === fromDate ? formatPlainAmount(rate) : '',
+    currency: rate?.currency ?? defaultCurrency,
+    unit: rate?.unit ?? 'hour',
+  };
+}
+
+/** `amountText` must have passed the form's schema. */
+export function toClientRate({ amountText, ...fields }: RateFormValues): ClientRate {
+  const amount = parseAmount(amountText, fields.currency);
+  if ('errorMessage' in amount)
+    throw new RangeError(
+      `amountText must be an amount in ${fields.currency}, received "${amountText}"`,
+    );
+  return { ...fields, ...amount };
+}
+
+/** Accepts a rate that can replace the client's rate from `previousFromDate`. */
+export function createRateFormSchema(
+  client: Client,
+  previousFromDate: LocalDate,
+): z.ZodType<RateFormValues, RateFormValues> {
+  const otherRates = omitRate(client.rates, previousFromDate);
+  return rateFieldsSchema.superRefine((values, context) => {
+    const amount = parseAmount(values.amountText, values.currency);
+    if ('errorMessage' in amount) {
+      context.addIssue({ code: 'custom', path: ['amountText'], message: amount.errorMessage });
+      return;
+    }
+    const message = findRatesError(client, [...otherRates, toClientRate(values)]);
+    if (message) context.addIssue({ code: 'custom', path: ['fromDate'], message });
+  });
+}
