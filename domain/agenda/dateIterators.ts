@@ -1,5 +1,3 @@
-import sortBy from 'lodash/sortBy';
-
 import { MAX_DATE, MAX_YEAR, MIN_YEAR } from '@/constants/limits';
 import { getBirthdayDate } from '@/domain/birthdays/birthdayDates';
 import type { Schedule } from '@/domain/events/eventQueries';
@@ -23,7 +21,7 @@ const LOOKUP_DAY_COUNT = 120;
 const RULE_WINDOW_DAY_COUNT = 28;
 
 const getSortedEntries = memoizeByIdentity((index: EventDateIndex) =>
-  sortBy(index.toArray(), ([date]) => date),
+  [...index.keys()].sort().map((date) => ({ date, events: index.get(date, []) })),
 );
 
 function isAtOrBeyond(date: LocalDate, boundaryDate: LocalDate, direction: Direction): boolean {
@@ -64,7 +62,7 @@ function* iterateStoredDates(
     if (index.get(date)?.some(isMatch)) yield date;
   }
   const boundaryDate = addDays(fromDate, LOOKUP_DAY_COUNT * direction);
-  for (const [date, events] of orderByDirection(getSortedEntries(index), direction)) {
+  for (const { date, events } of orderByDirection(getSortedEntries(index), direction)) {
     if (isAtOrBeyond(date, boundaryDate, direction) && events.some(isMatch)) yield date;
   }
 }
@@ -74,6 +72,7 @@ function* iterateRuleDates(
   fromDate: LocalDate,
   direction: Direction,
 ): Generator<LocalDate, void> {
+  // An occurrence also touches this many dates after the one on which it starts.
   const extraDayCount = countSpannedDays(rule.time, rule.durationMin) - 1;
   const firstDay = toDayNumber(rule.startDate);
   const lastDay = toDayNumber(rule.pausedFromDate ?? rule.endDate ?? MAX_DATE) + extraDayCount;

@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils/text';
 const MAX_COMMENT_LENGTH = 100;
 
 /**
- * Returns the clients that the title does not name, and the location. Without either, returns the
+ * Returns the location, and the clients that the title does not name. Without either, returns the
  * recurrence, or else the start of the comment.
  */
 export function formatEventSubtitle(
@@ -19,8 +19,8 @@ export function formatEventSubtitle(
   const clientNames = findRecords(clients, clientIds).map((client) => client.name);
   const location = findRecord(locations, locationId);
   const details = joinDetails(
-    clientNames.length > 1 && clientNames.join(', '),
     location?.address ?? location?.name,
+    clientNames.length > 1 && clientNames.join(', '),
   );
   if (details) return details;
   const rule = findRecord(weeklyRules, weeklyRuleId);

@@ -10,7 +10,7 @@ import { iterateEventDates } from './dateIterators';
 /** An event stays the next one this long after its start, when a late user still needs Navigate. */
 const GRACE_PERIOD_MIN = 15;
 
-export interface RemainingDay {
+interface RemainingDay {
   nextEvent: CalendarEvent | undefined;
   /** Today, without the events that have ended. */
   day: AgendaDay;

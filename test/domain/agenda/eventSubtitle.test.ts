@@ -22,7 +22,7 @@ const planner = createTestPlanner({
 it.each([
   ['the address', { locationId: 'home', weeklyRuleId: 'rule' }, '3 Mill Lane'],
   ['the name of a location without an address', { locationId: 'gym' }, 'City Gym'],
-  ['several clients', { clientIds: ['maya', 'omar'], locationId: 'gym' }, 'Maya, Omar · City Gym'],
+  ['several clients', { clientIds: ['maya', 'omar'], locationId: 'gym' }, 'City Gym · Maya, Omar'],
   ['nothing for a sole client, whom the title names', { clientIds: ['maya'] }, ''],
   ['the recurrence', { weeklyRuleId: 'rule', comment: 'Bring a mat' }, 'Every Wednesday'],
   ['the comment on one line', { comment: 'Bring\n\na mat' }, 'Bring a mat'],
