@@ -7,12 +7,13 @@ import { AppLogo } from '@/components/app/AppLogo';
 import { BackupHint } from '@/components/backup/BackupHint';
 import { AppText } from '@/components/ui/AppText';
 import { CardGroup } from '@/components/ui/Card';
-import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { MENU_SECTION_IDS, MENU_SECTIONS, type MenuSectionId } from '@/constants/menuSections';
 import { useSetting } from '@/hooks/usePlanner';
 import { useTabNavigation } from '@/hooks/useTabNavigation';
+
+import { MenuRow } from './MenuRow';
 
 interface MainMenuProps {
   onClose: () => void;
@@ -38,17 +39,7 @@ export function MainMenu({ onClose }: MainMenuProps): ReactElement {
   }
 
   function renderSection(sectionId: MenuSectionId): ReactElement {
-    const { label, icon, color } = MENU_SECTIONS[sectionId];
-    return (
-      <Row
-        key={sectionId}
-        role="link"
-        title={label}
-        leading={<IconTile icon={icon} color={color} />}
-        trailing={null}
-        onPress={() => openSection(sectionId)}
-      />
-    );
+    return <MenuRow key={sectionId} sectionId={sectionId} onPress={() => openSection(sectionId)} />;
   }
 
   return (
