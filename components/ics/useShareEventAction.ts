@@ -1,7 +1,9 @@
-// TODO: implement.
 import type { ActionItem } from '@/components/ui/ActionTile';
 import type { CalendarEvent } from '@/types/event.types';
 
-export function useShareEventAction(_event: CalendarEvent): ActionItem | null {
-  return null;
+import { useIcsSharing } from './useIcsSharing';
+
+export function useShareEventAction(event: CalendarEvent): ActionItem {
+  const { shareEvent } = useIcsSharing();
+  return { label: 'Share as calendar file', icon: 'ios-share', onPress: () => shareEvent(event) };
 }
