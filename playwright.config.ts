@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'accessibility', testMatch: '*.screens.ts' },
     { name: 'screenshots', testMatch: '*.screens.ts' },
   ],
   use: {

@@ -1,5 +1,5 @@
 import { defineScreen } from '@/e2e/support/defineScreen';
-import { scrollToTime, tapButton, tapControl, tapSlot } from '@/e2e/support/preview';
+import { fillField, scrollToTime, tapButton, tapControl, tapSlot } from '@/e2e/support/preview';
 
 defineScreen('calendar-empty', '');
 
@@ -25,4 +25,30 @@ defineScreen('calendar-copy-mode', 'data=sample', async (page) => {
 defineScreen('calendar-save-failed', 'data=sample&failWrites=1', async (page) => {
   await tapSlot(page, '2027-03-14', '10:00');
   await tapButton(page, /^Gym/);
+});
+
+defineScreen('copy-shortcuts', 'data=sample', (page) => tapControl(page, 'switch', 'Copy mode'));
+
+defineScreen('copy-template-in-month', 'data=sample', async (page) => {
+  await tapControl(page, 'radio', 'Month');
+  await tapControl(page, 'switch', 'Copy mode');
+  await tapButton(page, 'Use a template');
+  await tapButton(page, /^Shift/);
+  await tapButton(page, /^Sunday 14 March/);
+  await tapButton(page, /^Monday 15 March/);
+});
+
+for (const [state, repeatCount] of Object.entries({ preview: '6', 'over-limit': '60' })) {
+  defineScreen(`copy-days-${state}`, 'data=sample', async (page) => {
+    await tapControl(page, 'switch', 'Copy mode');
+    await tapButton(page, 'Copy this week');
+    await tapControl(page, 'radio', 'More times');
+    await fillField(page, 'How many times', repeatCount);
+  });
+}
+
+defineScreen('calendar-move-mode', 'data=sample', async (page) => {
+  await tapButton(page, /^Lunch/);
+  await tapButton(page, 'More');
+  await tapButton(page, 'Move to…');
 });

@@ -1,29 +1,60 @@
 import { expect, test } from '@playwright/test';
 
+import { listAccessibilityViolations } from './accessibility';
+import { emulateFontScale } from './emulateFontScale';
 import { openPreview } from './preview';
 
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 568 },
-];
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
+const COLOR_SCHEMES = ['light', 'dark'];
 const SETTLE_MS = 500;
 
-/** Declares one state of one screen: the preview's `query`, then the touches that reach it. */
+async function setAppearance(page, viewport, colorScheme) {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+async function captureScreenshots(page, name) {
+  const captureVariant = (variant) =>
+    page.screenshot({ path: `screenshots/${name}.${variant}.png` });
+  for (const viewport of [REGULAR_VIEWPORT, SMALL_VIEWPORT]) {
+    for (const colorScheme of COLOR_SCHEMES) {
+      await setAppearance(page, viewport, colorScheme);
+      await captureVariant(`${viewport.width}.${colorScheme}`);
+    }
+  }
+  await setAppearance(page, LARGE_VIEWPORT, 'light');
+  await captureVariant('430.light');
+
+  await setAppearance(page, REGULAR_VIEWPORT, 'light');
+  await emulateFontScale(page, 2);
+  await page.waitForTimeout(SETTLE_MS);
+  await captureVariant('390.large-text');
+}
+
+async function checkAccessibility(page) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await setAppearance(page, REGULAR_VIEWPORT, colorScheme);
+    // Polling waits out fades and pressed states, which lower the contrast for a moment.
+    await expect.poll(() => listAccessibilityViolations(page)).toEqual([]);
+  }
+}
+
+/**
+ * Declares one state of one screen: the preview's `query`, then the touches that reach it. The
+ * "screenshots" project captures the state, and the "accessibility" project audits it.
+ */
 export function defineScreen(name, query, reachState = async (_page) => {}) {
-  test(name, async ({ page }) => {
+  test(name, async ({ page }, { project }) => {
     const pageErrors = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
     await openPreview(page, query);
     await reachState(page);
 
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      for (const colorScheme of ['light', 'dark']) {
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(SETTLE_MS);
-        await page.screenshot({ path: `screenshots/${name}.${viewport.width}.${colorScheme}.png` });
-      }
-    }
+    if (project.name === 'screenshots') await captureScreenshots(page, name);
+    else await checkAccessibility(page);
     expect(pageErrors).toEqual([]);
   });
 }

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { POINTS_PER_MINUTE } from '@/components/timeGrid/gridGeometry';
+import { NOMINAL_HOUR_HEIGHT } from '@/constants/layout';
 import { toMinuteOfDay } from '@/utils/localTime';
 
+const POINTS_PER_MINUTE = NOMINAL_HOUR_HEIGHT / 60;
 const SHEET_ANIMATION_MS = 400;
 
 /** Opens the preview on Wednesday 10 March 2027 at 09:41, unless `query` sets `now`. */
