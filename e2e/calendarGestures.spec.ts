@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { HOUR_HEIGHT } from '@/components/timeGrid/gridGeometry';
+import { NOMINAL_HOUR_HEIGHT } from '@/constants/layout';
 
 import { getSlotPoint, openPreview, tapControl } from './support/preview';
 import { dragFinger, pinchFingers, swipeFinger } from './support/touch';
@@ -115,7 +115,7 @@ test('resizes an event by its bottom edge', async ({ page }) => {
   const { x, y, width, height } = await page.getByLabel(LUNCH_LABEL).boundingBox();
   const edge = { x: x + width / 2, y: y + height - 8 };
 
-  await dragFinger(page, edge, { x: edge.x, y: edge.y + HOUR_HEIGHT });
+  await dragFinger(page, edge, { x: edge.x, y: edge.y + NOMINAL_HOUR_HEIGHT });
 
   await expect(page.getByLabel('Lunch, Wed 10 Mar · 12:30 – 14:30')).toBeVisible();
 });

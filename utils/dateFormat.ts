@@ -4,6 +4,7 @@ import type { ClockFormat, LocalDate, LocalTime } from '@/types/date.types';
 
 import { addDays, getLocalMonth, getYear, toNativeDate } from './localDate';
 import { MINUTES_PER_DAY } from './localTime';
+import { memoizeByValue } from './memoize';
 import { formatCount } from './text';
 
 const DATE_PATTERNS = {
@@ -35,8 +36,14 @@ const DATE_PATTERNS = {
 
 const REFERENCE_MONDAY = '2024-01-01';
 
-export function formatDate(date: LocalDate, style: keyof typeof DATE_PATTERNS): string {
-  return format(toNativeDate(date), DATE_PATTERNS[style]);
+type DateStyle = keyof typeof DATE_PATTERNS;
+
+const getDateFormatter = memoizeByValue((style: DateStyle) =>
+  memoizeByValue((date: LocalDate) => format(toNativeDate(date), DATE_PATTERNS[style])),
+);
+
+export function formatDate(date: LocalDate, style: DateStyle): string {
+  return getDateFormatter(style)(date);
 }
 
 export function formatWeekday(weekday: number, style: 'weekday' | 'shortWeekday'): string {

@@ -57,23 +57,22 @@ export function CopyBar({ source, copyIds }: CopyBarProps): ReactElement {
     );
   }
 
-  const counter =
-    formatCount(copyIds.length, 'copy', 'copies') + (hasSingleSource ? ` of ${sourceTitle}` : '');
+  const counter = formatCount(copyIds.length, 'copy', 'copies');
+  const counterTitle = hasSingleSource
+    ? `${counter} of ${sourceTitle}`
+    : `${sourceTitle} · ${counter}`;
+  const switchTemplate = (): void =>
+    openSheet(<TemplateSourceSheet clientId={client?.id ?? null} />);
   return (
     <ModeBar
-      title={copyIds.length === 0 ? `Copying ${sourceTitle}` : counter}
+      title={copyIds.length === 0 ? `Copying ${sourceTitle}` : counterTitle}
       hint={TARGET_HINTS[view] + (client ? ` for ${client.name}` : '')}
+      titleAction={
+        source.type === 'template'
+          ? { label: 'Switch template', onPress: switchTemplate }
+          : undefined
+      }
       actions={actions}
-    >
-      {source.type === 'template' && (
-        <Button
-          label={hasSingleSource ? 'Switch template' : `${sourceTitle} · Switch template`}
-          icon="swap-horiz"
-          size="compact"
-          variant="gradientSecondary"
-          onPress={() => openSheet(<TemplateSourceSheet clientId={source.clientId} />)}
-        />
-      )}
-    </ModeBar>
+    />
   );
 }

@@ -4,16 +4,21 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BrandGradient } from '@/components/ui/BrandGradient';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { FLOATING_SHADOW, ON_GRADIENT_COLOR } from '@/constants/palette';
 import { useStores } from '@/hooks/useAppContext';
 import { useModeActions } from '@/hooks/useCalendar';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const BAR_MARGIN = 10;
+const TEXT_PROPS = { color: ON_GRADIENT_COLOR, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 interface ModeBarProps {
   title: string;
   hint: string;
+  /** Makes the title a button. */
+  titleAction?: { label: string; onPress: () => void };
   /** The buttons beside the title. */
   actions: ReactNode;
   /** A second row. */
@@ -21,12 +26,32 @@ interface ModeBarProps {
 }
 
 /** The gradient bar that floats over the calendar in copy mode and move mode. */
-export function ModeBar({ title, hint, actions, children }: ModeBarProps): ReactElement {
+export function ModeBar({
+  title,
+  hint,
+  titleAction,
+  actions,
+  children,
+}: ModeBarProps): ReactElement {
   const { modeStore } = useStores();
   const { exitMode } = useModeActions();
 
   useHardwareBack(useIsFocused(), exitMode);
   useEffect(() => () => modeStore.setState({ barInset: 0 }), [modeStore]);
+
+  const heading = (
+    <>
+      <View className="flex-row items-center gap-1.5">
+        <AppText variant="rowTitle" className="shrink" {...TEXT_PROPS}>
+          {title}
+        </AppText>
+        {titleAction && <Icon name="arrow-drop-down-circle" size={18} color={ON_GRADIENT_COLOR} />}
+      </View>
+      <AppText variant="metadata" {...TEXT_PROPS}>
+        {hint}
+      </AppText>
+    </>
+  );
 
   return (
     <View
@@ -43,24 +68,20 @@ export function ModeBar({ title, hint, actions, children }: ModeBarProps): React
     >
       <BrandGradient borderRadius={16} />
       <View className="flex-row items-center gap-2">
-        <View accessible aria-live="polite" className="flex-1 pl-1.5">
-          <AppText
-            variant="rowTitle"
-            color={ON_GRADIENT_COLOR}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+        {titleAction ? (
+          <Touchable
+            label={`${titleAction.label}, ${title}, ${hint}`}
+            aria-live="polite"
+            onPress={titleAction.onPress}
+            className="min-h-11 flex-1 justify-center pl-1.5"
           >
-            {title}
-          </AppText>
-          <AppText
-            variant="metadata"
-            color={ON_GRADIENT_COLOR}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-          >
-            {hint}
-          </AppText>
-        </View>
+            {heading}
+          </Touchable>
+        ) : (
+          <View accessible aria-live="polite" className="flex-1 pl-1.5">
+            {heading}
+          </View>
+        )}
         {actions}
       </View>
       {children}

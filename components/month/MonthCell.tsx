@@ -1,5 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,9 +16,9 @@ import type { LocalDate } from '@/types/date.types';
 import { formatCount } from '@/utils/text';
 
 const DATE_ROW_HEIGHT = 29;
-const CHIP_HEIGHT = 16;
+const CHIP_HEIGHT = 17;
 const LINE_HEIGHT = CHIP_HEIGHT + 2;
-const MAX_LINE_COUNT = 5;
+const MAX_LINE_COUNT = 4;
 
 const styles = StyleSheet.create({
   cell: {
@@ -75,6 +75,7 @@ export function MonthCell({
   // A new copy must not disappear into "+N".
   if (chipCount < events.length)
     chips.sort((first, second) => Number(!first.highlight) - Number(!second.highlight));
+
   const getLineFrame = (
     lineIndex: number,
   ): Record<'top' | 'left' | 'width' | 'height', number> => ({
@@ -102,33 +103,38 @@ export function MonthCell({
         ]}
       >
         <DayNumber date={date} size="small" isMuted={!isInMonth} />
-        {chips.slice(0, chipCount).map(({ event, highlight }, index) => {
+        {chips.slice(0, chipCount).map(({ event }, index) => {
           const { solid, soft, text } = getShades(event.color);
           return (
-            <Fragment key={index}>
-              <Text
-                numberOfLines={1}
-                ellipsizeMode="clip"
-                allowFontScaling={false}
-                style={[
-                  styles.line,
-                  event.status === 'cancelled' && styles.cancelledLine,
-                  getLineFrame(index),
-                  { color: text, backgroundColor: soft, borderColor: solid },
-                ]}
-              >
-                {formatShortTitle(event, clients)}
-              </Text>
-              {highlight && (
-                <BlockOutline
-                  highlight={highlight}
-                  eventColor={solid}
-                  frame={getLineFrame(index)}
-                />
-              )}
-            </Fragment>
+            <Text
+              key={index}
+              numberOfLines={1}
+              ellipsizeMode="clip"
+              allowFontScaling={false}
+              style={[
+                styles.line,
+                event.status === 'cancelled' && styles.cancelledLine,
+                getLineFrame(index),
+                { color: text, backgroundColor: soft, borderColor: solid },
+              ]}
+            >
+              {formatShortTitle(event, clients)}
+            </Text>
           );
         })}
+        {chips
+          .slice(0, Math.max(chipCount, 1))
+          .map(
+            ({ event, highlight }, index) =>
+              highlight && (
+                <BlockOutline
+                  key={index}
+                  highlight={highlight}
+                  eventColor={getShades(event.color).solid}
+                  frame={getLineFrame(index)}
+                />
+              ),
+          )}
         {chipCount < events.length && (
           <Text
             allowFontScaling={false}

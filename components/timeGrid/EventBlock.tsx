@@ -20,6 +20,7 @@ const LONG_PRESS_DELAY_MS = 300;
 const MAX_RESIZE_EDGE_HEIGHT = 18;
 const NAVIGATE_BUTTON_SIZE = 44;
 const COLOR_BAR_WIDTH = 3;
+const MIN_TEXT_WIDTH = 8;
 const PADDINGS = {
   wide: { paddingLeft: 8, paddingTop: 5 },
   narrow: { paddingLeft: 2, paddingTop: 3 },
@@ -55,6 +56,7 @@ export function EventBlock({
   endMinute,
   columnIndex,
   columnCount,
+  columnSpan,
   date,
   dayWidth,
   highlight,
@@ -67,12 +69,12 @@ export function EventBlock({
   const isCancelled = event.status === 'cancelled';
   const textColor = isSource ? ON_GRADIENT_COLOR : text;
 
-  const gap = dayWidth >= WIDE_COLUMN_WIDTH ? 4 : 1;
   const columnWidth = (dayWidth - 1) / columnCount;
+  const gap = columnWidth >= WIDE_COLUMN_WIDTH / 2 ? 4 : 1;
   const left = columnIndex * columnWidth;
-  const width = Math.max(columnWidth - gap, 1);
+  const width = Math.max(columnSpan * columnWidth - gap, 1);
   const { top, height } = getVerticalFrame({ startMinute, endMinute });
-  const size = columnWidth >= WIDE_COLUMN_WIDTH ? 'wide' : 'narrow';
+  const size = width + gap >= WIDE_COLUMN_WIDTH ? 'wide' : 'narrow';
   const textStyles = BLOCK_TEXT_STYLES[size];
   const { paddingLeft } = PADDINGS[size];
   const paddingTop = Math.max(
@@ -114,26 +116,26 @@ export function EventBlock({
             height,
             left,
             width,
-            paddingLeft,
-            paddingTop,
             borderLeftColor: solid,
             backgroundColor: isCancelled ? context.colors.background : soft,
           },
         ]}
       >
         {isSource && <BrandGradient borderRadius={0} />}
-        <Text
-          allowFontScaling={false}
-          style={[
-            textStyles.title,
-            styles.text,
-            isCancelled && styles.cancelledText,
-            { color: textColor },
-          ]}
-        >
-          {title}
-          {detail !== '' && <Text style={textStyles.detail}>{detail}</Text>}
-        </Text>
+        {textWidth >= MIN_TEXT_WIDTH && (
+          <Text
+            allowFontScaling={false}
+            style={[
+              textStyles.title,
+              styles.text,
+              isCancelled && styles.cancelledText,
+              { color: textColor, paddingLeft, paddingTop },
+            ]}
+          >
+            {title}
+            {detail !== '' && <Text style={textStyles.detail}>{detail}</Text>}
+          </Text>
+        )}
       </BlockPressable>
       {highlight && (
         <BlockOutline

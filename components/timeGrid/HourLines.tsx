@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { useCalendarContext } from '@/components/calendar/CalendarContext';
@@ -10,13 +10,17 @@ import { fromMinuteOfDay } from '@/utils/localTime';
 
 import { GUTTER_WIDTH, HOUR_HEIGHT } from './gridGeometry';
 
-const HOURS = range(1, 25);
+const LABELLED_HOURS = range(1, 25);
+const ODD_HOURS = range(1, 24, 2);
 
 const styles = StyleSheet.create({
-  label: {
+  labels: {
     ...TEXT_STYLES.caption,
     position: 'absolute',
+    top: HOUR_HEIGHT / 2,
     width: GUTTER_WIDTH - 5,
+    // Just under the hour height, so that a floating-point error cannot round it up by a pixel.
+    lineHeight: HOUR_HEIGHT - 0.001,
     textAlign: 'right',
   },
   lines: {
@@ -34,30 +38,24 @@ function formatHour(hour: number, clock: ClockFormat): string {
   return clock === '12' ? time.replace(':00', '') : time;
 }
 
-/** The hour labels and lines behind all pages. One view draws two lines. */
+/** The grid behind all pages. One text holds every label, and each view draws two lines. */
 export function HourLines(): ReactElement {
   const { clock, colors } = useCalendarContext();
   return (
-    <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
-      {HOURS.map((hour) => (
-        <Fragment key={hour}>
-          <Text
-            allowFontScaling={false}
-            style={[
-              styles.label,
-              {
-                top: hour * HOUR_HEIGHT - TEXT_STYLES.caption.lineHeight / 2,
-                color: colors.foregroundMuted,
-              },
-            ]}
-          >
-            {formatHour(hour, clock)}
-          </Text>
-          {hour % 2 === 1 && (
-            <View style={[styles.lines, { top: hour * HOUR_HEIGHT, borderColor: colors.border }]} />
-          )}
-        </Fragment>
+    <>
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.labels, { color: colors.foregroundMuted }]}
+      >
+        {LABELLED_HOURS.map((hour) => formatHour(hour, clock)).join('\n')}
+      </Text>
+      {ODD_HOURS.map((hour) => (
+        <View
+          key={hour}
+          style={[styles.lines, { top: hour * HOUR_HEIGHT, borderColor: colors.border }]}
+        />
       ))}
-    </View>
+    </>
   );
 }

@@ -1,7 +1,11 @@
+import { PixelRatio } from 'react-native';
+
+import { NOMINAL_HOUR_HEIGHT } from '@/constants/layout';
 import type { BlockSpan } from '@/domain/calendar/dayLayout';
 
 export const GUTTER_WIDTH = 42;
-export const HOUR_HEIGHT = 52;
+/** A whole number of pixels, because Android rounds the hour labels' line height up to one. */
+export const HOUR_HEIGHT = PixelRatio.roundToNearestPixel(NOMINAL_HOUR_HEIGHT);
 export const GRID_HEIGHT = 24 * HOUR_HEIGHT;
 export const POINTS_PER_MINUTE = HOUR_HEIGHT / 60;
 export const BLOCK_RADIUS = 6;

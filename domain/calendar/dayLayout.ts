@@ -15,7 +15,11 @@ export interface BlockLayout extends BlockSpan {
   event: CalendarEvent;
   columnIndex: number;
   columnCount: number;
+  /** The number of columns that the block fills, from `columnIndex` to the right. */
+  columnSpan: number;
 }
+
+type PlacedBlock = Omit<BlockLayout, 'columnCount' | 'columnSpan'>;
 
 /** Returns the part of `event` that is drawn on `date`. */
 export function getBlockSpan(event: CalendarEvent, date: LocalDate): BlockSpan {
@@ -25,13 +29,33 @@ export function getBlockSpan(event: CalendarEvent, date: LocalDate): BlockSpan {
   return { startMinute, endMinute: Math.max(eventEndMinute, startMinute + MIN_BLOCK_MINUTES) };
 }
 
+/** Widens each block up to the first column on its right that is in use during its time. */
+function sizeClusterBlocks(cluster: PlacedBlock[]): BlockLayout[] {
+  const columnCount = Math.max(...cluster.map((block) => block.columnIndex)) + 1;
+  return cluster.map((block) => {
+    const usedColumnIndexes = cluster
+      .filter(
+        (other) =>
+          other.columnIndex > block.columnIndex &&
+          other.startMinute < block.endMinute &&
+          block.startMinute < other.endMinute,
+      )
+      .map((other) => other.columnIndex);
+    return {
+      ...block,
+      columnCount,
+      columnSpan: Math.min(columnCount, ...usedColumnIndexes) - block.columnIndex,
+    };
+  });
+}
+
 /**
  * Assigns each timed event of `date` the first free column of its cluster, which is a run of
  * transitively overlapping events. `dayEvents` must be in start order.
  */
 export function layOutDay(dayEvents: readonly CalendarEvent[], date: LocalDate): BlockLayout[] {
-  const clusters: BlockLayout[][] = [];
-  let cluster: BlockLayout[] = [];
+  const clusters: PlacedBlock[][] = [];
+  let cluster: PlacedBlock[] = [];
   let columnEndMinutes: number[] = [];
 
   for (const event of dayEvents) {
@@ -46,8 +70,7 @@ export function layOutDay(dayEvents: readonly CalendarEvent[], date: LocalDate):
     const freeColumnIndex = columnEndMinutes.findIndex(isColumnFree);
     const columnIndex = freeColumnIndex === -1 ? columnEndMinutes.length : freeColumnIndex;
     columnEndMinutes[columnIndex] = endMinute;
-    cluster.push({ event, startMinute, endMinute, columnIndex, columnCount: 0 });
-    for (const block of cluster) block.columnCount = columnEndMinutes.length;
+    cluster.push({ event, startMinute, endMinute, columnIndex });
   }
-  return clusters.flat();
+  return clusters.flatMap(sizeClusterBlocks);
 }

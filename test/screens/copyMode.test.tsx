@@ -89,7 +89,7 @@ describe('with a template as the source', () => {
     await pressButton(/^Early, /);
     await pressDay('2027-03-15');
 
-    await pressButton('Switch template');
+    await pressButton(/^Switch template/);
     await pressButton(/^Late, /);
     await pressDay('2027-03-16');
 

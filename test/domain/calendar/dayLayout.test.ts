@@ -23,7 +23,8 @@ function listColumns(blocks) {
 function isSeparatedFrom(first, second) {
   const isAbove = first.endMinute <= second.startMinute;
   const isLeft =
-    (first.columnIndex + 1) / first.columnCount <= second.columnIndex / second.columnCount;
+    (first.columnIndex + first.columnSpan) / first.columnCount <=
+    second.columnIndex / second.columnCount;
   return isAbove || isLeft;
 }
 
@@ -49,6 +50,17 @@ it('gives the full width to an event after an overlap', () => {
       ]),
     ),
   ).toEqual(['1/2', '2/2', '1/1']);
+});
+
+it('widens a block over the columns that are free beside it', () => {
+  const blocks = layOutSpans([
+    [540, 180],
+    [540, 60],
+    [540, 60],
+    [600, 60],
+  ]);
+
+  expect(blocks.map((block) => block.columnSpan)).toEqual([1, 1, 1, 2]);
 });
 
 it('clips an event from the previous day at midnight', () => {
