@@ -146,6 +146,7 @@ export function MonthCell({
         <Touchable
           testID={`markers-${date}`}
           label={markers.map((marker) => marker.label).join(', ')}
+          hitSlop={4}
           onPress={() => onMarkersPress(date)}
           className="absolute w-4 items-center justify-center"
           style={{

@@ -16,7 +16,7 @@ import { AllDayChip } from './AllDayChip';
 import { MarkerPill } from './MarkerPill';
 
 const MAX_CHIP_COUNT = 2;
-const MAX_LABELLED_MARKER_COUNT = 3;
+const MAX_LABELLED_MARKER_COUNT = 2;
 
 interface AllDayStripProps {
   date: LocalDate;
@@ -30,10 +30,7 @@ export function AllDayStrip({ date, events, markers, isWide }: AllDayStripProps)
   const { clients, onEventPress } = useCalendarContext();
   const { showActions } = useDialogs();
   const hiddenCount = events.length - MAX_CHIP_COUNT;
-  const markerGroups =
-    isWide && markers.length <= MAX_LABELLED_MARKER_COUNT
-      ? markers.map((marker) => [marker])
-      : [markers];
+  const labelledCount = isWide ? MAX_LABELLED_MARKER_COUNT : 0;
 
   function showAllEvents(): void {
     showActions({
@@ -70,9 +67,16 @@ export function AllDayStrip({ date, events, markers, isWide }: AllDayStripProps)
           </AppText>
         </Touchable>
       )}
-      {markerGroups.map((group, index) => (
-        <MarkerPill key={index} date={date} markers={group} hasLabel={isWide} />
+      {markers.slice(0, labelledCount).map((marker) => (
+        <MarkerPill key={marker.recordId} date={date} markers={[marker]} text={marker.label} />
       ))}
+      {markers.length > labelledCount && (
+        <MarkerPill
+          date={date}
+          markers={markers.slice(labelledCount)}
+          text={isWide ? `+${markers.length - labelledCount}` : undefined}
+        />
+      )}
     </View>
   );
 }

@@ -12,15 +12,21 @@ interface MarkerPillProps {
   date: LocalDate;
   /** The pill takes the first marker's color, and shows one icon per marker type. */
   markers: readonly DayMarker[];
-  hasLabel: boolean;
+  /** Without it, the pill is small enough for a narrow column. */
+  text?: string;
 }
 
-export function MarkerPill({ date, markers, hasLabel }: MarkerPillProps): ReactElement | null {
+export function MarkerPill({ date, markers, text }: MarkerPillProps): ReactElement | null {
   const { getShades, onMarkersPress } = useCalendarContext();
   const [firstMarker] = markers;
   if (!firstMarker) return null;
-  const { solid, soft, text } = getShades(firstMarker.color);
+  const { solid, soft, text: textColor } = getShades(firstMarker.color);
   const label = markers.map((marker) => marker.label).join(', ');
+  const hasLabel = text !== undefined;
+  const iconMarkers = uniqBy(markers, 'type');
+  const countText =
+    iconMarkers.length === 1 && markers.length > 1 ? `${markers.length}` : undefined;
+  const visibleText = text ?? countText;
   const isOutlined = markers.every((marker) => marker.isOutlined);
 
   return (
@@ -31,18 +37,18 @@ export function MarkerPill({ date, markers, hasLabel }: MarkerPillProps): ReactE
       className={`max-w-full flex-row items-center justify-center rounded-full border ${hasLabel ? 'h-7 gap-1.5 px-2.5' : 'h-5 min-w-6.5 px-0.5'}`}
       style={isOutlined ? { borderColor: solid } : { borderColor: soft, backgroundColor: soft }}
     >
-      {uniqBy(markers, 'type').map((marker) => (
-        <Icon key={marker.type} name={marker.icon} size={hasLabel ? 15 : 12} color={text} />
+      {iconMarkers.map((marker) => (
+        <Icon key={marker.type} name={marker.icon} size={hasLabel ? 15 : 12} color={textColor} />
       ))}
-      {hasLabel && (
+      {visibleText !== undefined && (
         <AppText
-          variant="chip"
-          color={text}
+          variant={hasLabel ? 'chip' : 'tag'}
+          color={textColor}
           numberOfLines={1}
           allowFontScaling={false}
           className="shrink"
         >
-          {label}
+          {visibleText}
         </AppText>
       )}
     </Touchable>

@@ -4,7 +4,7 @@ import { NOMINAL_HOUR_HEIGHT } from '@/constants/layout';
 import { toMinuteOfDay } from '@/utils/localTime';
 
 const POINTS_PER_MINUTE = NOMINAL_HOUR_HEIGHT / 60;
-const SHEET_ANIMATION_MS = 400;
+const SLIDE_ANIMATION_MS = 400;
 
 /** Opens the preview on Wednesday 10 March 2027 at 09:41, unless `query` sets `now`. */
 export async function openPreview(page, query = '') {
@@ -28,6 +28,7 @@ export function openTab(page, name) {
 export async function openMenuSection(page, name) {
   await tapButton(page, 'Menu');
   await tapControl(page, 'link', new RegExp(`^${name}`));
+  await page.waitForTimeout(SLIDE_ANIMATION_MS);
 }
 
 export function fillField(page, label, text) {
@@ -54,7 +55,7 @@ export async function getSlotPoint(page, date, time) {
 }
 
 export async function tapSlot(page, date, time) {
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
+  await page.waitForTimeout(SLIDE_ANIMATION_MS);
   await expect(page.getByTestId('sheet-backdrop')).toHaveCount(0);
   await scrollToTime(page, time);
   const { x, y } = await getSlotPoint(page, date, time);
