@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createClientFixture, createEventFixture } from '@/dev/data/recordFixtures';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
@@ -6,6 +6,7 @@ import { createSelectedFileFake } from '@/test/fakes/createFileFakes';
 import { addSnapshot, createEditedBackup, FORMAT_1_BACKUP } from '@/test/support/backup';
 import { openMenuSection, pressButton, toggleSwitch } from '@/test/support/interactions';
 import { renderApp, restartApp } from '@/test/support/renderApp';
+import { suspendMethod } from '@/test/support/suspendMethod';
 
 async function openSettingsRow(name) {
   const services = createFakeServices({
@@ -37,15 +38,6 @@ async function confirmImport() {
 
 function listStoredTitles({ repository }) {
   return repository.records.events.map((event) => event.title);
-}
-
-/** Suspends the calls of `service[methodName]` until the returned function is called. */
-function suspendMethod(service, methodName) {
-  const method = service[methodName];
-  let resumeCalls;
-  const resumption = new Promise((resolve) => (resumeCalls = resolve));
-  service[methodName] = (...args) => resumption.then(() => method(...args));
-  return () => act(async () => resumeCalls());
 }
 
 describe('export', () => {
