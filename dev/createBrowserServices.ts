@@ -30,6 +30,8 @@ export function createBrowserServices(): Services {
     clock: { getNow },
     device: {
       ...coreServices.device,
+      // react-native-web always answers true.
+      isScreenReaderEnabled: async () => false,
       openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     },
     dateTimePicker: { presentation: 'embedded', Picker: BrowserDateTimePicker },

@@ -11,6 +11,7 @@ export interface Device {
   getLocaleSettings(): LocaleSettings;
   /** The system's current IANA zone, which can differ from the one that Hermes has cached. */
   getTimeZone(): string;
+  isScreenReaderEnabled(): Promise<boolean>;
   openSystemSettings(): Promise<void>;
   reloadApp(): Promise<void>;
 }

@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 
 import type { Device } from '@/types/device.types';
 
@@ -15,6 +15,7 @@ export const device: Device = {
     };
   },
   getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
   openSystemSettings: () => Linking.openSettings(),
   reloadApp: () => reloadAppAsync(),
 };

@@ -16,6 +16,7 @@ export function createFakeServices(records?) {
     device: {
       getLocaleSettings: () => ({ weekStart: 1, clock: '24', currency: 'USD' }),
       getTimeZone: jest.fn(() => Intl.DateTimeFormat().resolvedOptions().timeZone),
+      isScreenReaderEnabled: jest.fn(async () => false),
       openSystemSettings: jest.fn(async () => {}),
       reloadApp: jest.fn(async () => {}),
     },
