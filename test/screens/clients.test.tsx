@@ -17,7 +17,11 @@ const records = {
       phone: '+1 555 0142',
       locationId: 'home',
     }),
-    createClientFixture({ id: 'chloe', name: 'Chloé Marsh' }),
+    createClientFixture({
+      id: 'chloe',
+      name: 'Chloé Marsh',
+      note: 'Ring the top bell. '.repeat(20),
+    }),
   ],
   locations: [createLocationFixture({ id: 'home', name: 'Home' })],
   events: [createEventFixture({ title: 'Maths', start: '2027-03-10T10:00', clientIds: ['maya'] })],
@@ -162,6 +166,14 @@ describe('the client detail', () => {
     expect(navigationLinks.openUrl).toHaveBeenCalledWith(
       expect.stringContaining('52.520000,13.405000'),
     );
+  });
+
+  it('shows all of a long note on request', async () => {
+    await openDetail(/^Chloé Marsh/);
+
+    await pressButton('Read the whole note');
+
+    expect(screen.getByText(/^Ring the top bell/).props.numberOfLines).toBeUndefined();
   });
 
   it('disables the actions that lack a phone or a location', async () => {
