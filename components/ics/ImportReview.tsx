@@ -66,7 +66,13 @@ export function ImportReview({
       <BackBar
         action={
           hasItems && (
-            <Button label="Change file" variant="plain" size="compact" onPress={onChooseFile} />
+            <Button
+              label="Change file"
+              variant="plain"
+              size="compact"
+              className="shrink"
+              onPress={onChooseFile}
+            />
           )
         }
       />

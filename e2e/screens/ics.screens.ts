@@ -67,13 +67,15 @@ defineScreen('ics-choose', '', openIcsImport);
 defineScreen('ics-rejected', '', (page) => chooseIcsFile(page, 'calendar.zip', 'PK'));
 
 defineScreen('ics-reading', '', async (page) => {
-  // Timers stop once progress is shown, which suspends the import between two slices.
+  // Dropping the timer that starts the next slice suspends the import.
   await page.evaluate(() => {
     const scheduleTimer = window.setTimeout;
-    window.setTimeout = (...timerArguments) =>
-      document.querySelector('[role=progressbar]')?.ariaValueNow > 20
-        ? 0
-        : scheduleTimer(...timerArguments);
+    window.setTimeout = (callback, delayMs) => {
+      const hasProgress = document.querySelector('[role=progressbar]')?.ariaValueNow > 20;
+      if (!hasProgress || delayMs !== 0) return scheduleTimer(callback, delayMs);
+      window.setTimeout = scheduleTimer;
+      return 0;
+    };
   });
   await chooseIcsFile(page, 'Work.ics', generateCalendarText(5000));
   await page.getByText(/^[2-9]\d%$/).waitFor();
