@@ -88,7 +88,7 @@ export function TrackerCard({ tracker }: TrackerCardProps): ReactElement {
               label={doneLabel}
               accessibilityLabel={`${doneLabel}, ${name}`}
               icon={isDone ? 'check-circle' : 'check'}
-              variant={isDone ? 'primary' : 'outline'}
+              variant={isDone ? 'tinted' : 'outline'}
               size="pill"
               className="min-w-31"
               onPress={() => completeToday(tracker)}

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from 'react';
+import { createContext, type ReactElement, useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Sortable, { type SortableGridProps, useItemContext } from 'react-native-sortables';
 
@@ -32,20 +32,27 @@ export function SortableList<Item extends { id: string }>({
   ...gridProps
 }: SortableListProps<Item>): ReactElement {
   const { playHaptic } = useServices();
+  // Read through a ref, so that a change to one item does not re-render every `DragHandle`.
+  const latestPropsRef = useRef({ items, onReorder });
+
+  useEffect(() => {
+    latestPropsRef.current = { items, onReorder };
+  }, [items, onReorder]);
 
   function moveItem(itemId: string, offset: -1 | 1): void {
-    const fromIndex = items.findIndex((item) => item.id === itemId);
+    const reorderedItems = [...latestPropsRef.current.items];
+    const itemCount = reorderedItems.length;
+    const fromIndex = reorderedItems.findIndex((item) => item.id === itemId);
     const toIndex = fromIndex + offset;
-    if (toIndex < 0 || toIndex >= items.length) {
+    if (toIndex < 0 || toIndex >= itemCount) {
       AccessibilityInfo.announceForAccessibility(offset < 0 ? 'Already first' : 'Already last');
       return;
     }
-    const reorderedItems = [...items];
     const movedItems = reorderedItems.splice(fromIndex, 1);
     reorderedItems.splice(toIndex, 0, ...movedItems);
-    onReorder(reorderedItems);
+    latestPropsRef.current.onReorder(reorderedItems);
     playHaptic('selection');
-    AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${items.length}`);
+    AccessibilityInfo.announceForAccessibility(`Position ${toIndex + 1} of ${itemCount}`);
   }
 
   return (
@@ -78,31 +85,24 @@ interface DragHandleProps {
   itemLabel: string;
 }
 
-/** Separate from `DragHandle`, so that a change of the list does not re-render the gesture detector. */
-function DragHandleContent({ itemLabel }: DragHandleProps): ReactElement {
+export function DragHandle({ itemLabel }: DragHandleProps): ReactElement {
   const moveItem = useContext(MoveItemContext);
   const { itemKey } = useItemContext();
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={`Reorder ${itemLabel}`}
-      accessibilityActions={MOVE_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        moveItem?.(itemKey, nativeEvent.actionName === 'moveUp' ? -1 : 1)
-      }
-      className="size-11 items-center justify-center"
-    >
-      <Icon name="drag-handle" tone="foregroundMuted" />
-    </View>
-  );
-}
-
-export function DragHandle({ itemLabel }: DragHandleProps): ReactElement {
-  return (
     // The margin aligns the icon, instead of its touch target, with the padding of a card.
     <Sortable.Handle style={{ marginRight: -12 }}>
-      <DragHandleContent itemLabel={itemLabel} />
+      <View
+        accessible
+        role="button"
+        aria-label={`Reorder ${itemLabel}`}
+        accessibilityActions={MOVE_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moveItem?.(itemKey, nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
+        className="size-11 items-center justify-center"
+      >
+        <Icon name="drag-handle" tone="foregroundMuted" />
+      </View>
     </Sortable.Handle>
   );
 }
