@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/app/ErrorBoundary';
+import { KeyboardHeightProvider } from '@/components/app/KeyboardHeightProvider';
 import { PlannerGate } from '@/components/app/PlannerGate';
 import { ThemeProvider } from '@/components/app/ThemeProvider';
 import { ToastHost } from '@/components/app/ToastHost';
@@ -31,22 +32,24 @@ export function createApp(services: Services): ComponentType {
         <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden' }}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <ThemeProvider>
-                <ErrorBoundary>
-                  <AppNavigationContainer>
-                    <SheetHost>
-                      <PlannerGate>
-                        <MenuDrawer>
-                          <RootNavigator />
-                        </MenuDrawer>
-                        <ReminderSync />
-                        <StorageMaintenance />
-                      </PlannerGate>
-                    </SheetHost>
-                    <ToastHost />
-                  </AppNavigationContainer>
-                </ErrorBoundary>
-              </ThemeProvider>
+              <KeyboardHeightProvider>
+                <ThemeProvider>
+                  <ErrorBoundary>
+                    <AppNavigationContainer>
+                      <SheetHost>
+                        <PlannerGate>
+                          <MenuDrawer>
+                            <RootNavigator />
+                          </MenuDrawer>
+                          <ReminderSync />
+                          <StorageMaintenance />
+                        </PlannerGate>
+                      </SheetHost>
+                      <ToastHost />
+                    </AppNavigationContainer>
+                  </ErrorBoundary>
+                </ThemeProvider>
+              </KeyboardHeightProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

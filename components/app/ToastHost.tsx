@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -11,11 +10,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SCREEN_PADDING, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/palette';
 import { useStores } from '@/hooks/useAppContext';
+import { useIsScreenReaderEnabled } from '@/hooks/useIsScreenReaderEnabled';
 import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
 import { findTopSheet } from '@/stores/overlayStore';
 
+import { useKeyboardHeight } from './KeyboardHeightProvider';
+
 const TOAST_TIMEOUT_MS = 6000;
+/** Undo is the last element that a screen reader reaches. */
+const SCREEN_READER_UNDO_TIMEOUT_MS = 60_000;
 const TONE_ICONS = { success: 'check-circle', info: 'info', error: 'error' } as const;
 
 export function ToastHost(): ReactElement | null {
@@ -25,15 +29,22 @@ export function ToastHost(): ReactElement | null {
   const hasOpenSheet = useStore(overlayStore, (state) => findTopSheet(state) !== undefined);
   const { hideToast } = useToast();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const inverseColors = THEME_COLORS[useTheme().scheme === 'dark' ? 'light' : 'dark'];
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, TOAST_TIMEOUT_MS);
+    const timeoutMs =
+      isScreenReaderEnabled && toast.onUndo ? SCREEN_READER_UNDO_TIMEOUT_MS : TOAST_TIMEOUT_MS;
+    const timer = setTimeout(hideToast, timeoutMs);
     return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+  }, [toast, isScreenReaderEnabled, hideToast]);
+
+  useEffect(() => {
+    if (toast && isScreenReaderEnabled)
+      AccessibilityInfo.announceForAccessibilityWithOptions(toast.message, { queue: true });
+  }, [toast, isScreenReaderEnabled]);
 
   if (!toast) return null;
   const { message, tone, onUndo } = toast;

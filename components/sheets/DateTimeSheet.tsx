@@ -1,6 +1,4 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/ui/Button';
 import { useSheet } from '@/hooks/useSheet';
@@ -25,16 +23,10 @@ export function DateTimeSheet({
   const { closeSheet } = useSheet();
   const { colors } = useTheme();
   const [value, setValue] = useState(options.value);
-  // Without it, turning the picker's wheel drags the sheet.
-  const pickerGesture = Gesture.Native().disallowInterruption(true);
 
   return (
     <Sheet title={title}>
-      <GestureDetector gesture={pickerGesture}>
-        <View collapsable={false}>
-          <Picker {...options} value={value} accentColor={colors.action} onChange={setValue} />
-        </View>
-      </GestureDetector>
+      <Picker {...options} value={value} accentColor={colors.action} onChange={setValue} />
       <Button label="Done" onPress={() => closeSheet(() => onPick(value))} />
     </Sheet>
   );

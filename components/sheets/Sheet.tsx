@@ -2,8 +2,6 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useSheet } from '@/hooks/useSheet';
-
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 import { useSheetPadding } from './useSheetPadding';
 
@@ -13,11 +11,10 @@ interface SheetProps extends SheetHeaderProps {
 
 /** The root of the content passed to `openSheet`. It is as tall as its content, and then scrolls. */
 export function Sheet({ children, ...headerProps }: SheetProps): ReactElement {
-  const { closeSheet } = useSheet();
   const padding = useSheetPadding();
   return (
     <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-      <View className="gap-4" style={padding} onAccessibilityEscape={() => closeSheet()}>
+      <View className="gap-4" style={padding}>
         <SheetHeader {...headerProps} />
         {children}
       </View>

@@ -5,6 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheet } from '@/hooks/useSheet';
 
+import { useSheetFocus } from './useSheetFocus';
+
 export interface SheetHeaderProps {
   title: string;
   subtitle?: string;
@@ -20,11 +22,12 @@ export function SheetHeader({
   headerAction,
 }: SheetHeaderProps): ReactElement {
   const { closeSheet } = useSheet();
+  const titleRef = useSheetFocus();
   return (
     <View className="flex-row items-center gap-3">
       {leading}
       <View className="flex-1 gap-0.5">
-        <AppText role="heading" variant="sheetTitle">
+        <AppText ref={titleRef} role="heading" variant="sheetTitle" maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
         {!!subtitle && (

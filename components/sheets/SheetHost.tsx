@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,6 +17,11 @@ export function SheetHost({ children }: SheetHostProps): ReactElement {
   const { overlayStore } = useStores();
   const sheets = useStore(overlayStore, (state) => state.sheets);
   const topSheet = useStore(overlayStore, findTopSheet);
+
+  // The store outlives the tree after a render error, and when Android recreates the activity.
+  useEffect(() => {
+    return () => overlayStore.setState(overlayStore.getInitialState());
+  }, [overlayStore]);
 
   return (
     <>

@@ -1,10 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/components/app/KeyboardHeightProvider';
 import { BACKDROP_COLOR } from '@/constants/palette';
 import { useStores } from '@/hooks/useAppContext';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -12,7 +12,9 @@ import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
 import type { SheetEntry } from '@/stores/overlayStore';
 
-const SLIDE_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
+import { DateTimeSheet } from './DateTimeSheet';
+import { SLIDE_ANIMATION } from './sheetAnimation';
+
 const TOP_MARGIN = 12;
 
 interface SheetLayerProps {
@@ -35,7 +37,8 @@ export function SheetLayer({ sheet, isTop }: SheetLayerProps): ReactElement {
   const { closeSheet } = useSheet();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
+  const availableHeight = useWindowDimensions().height - insets.top - keyboardHeight;
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
@@ -57,7 +60,8 @@ export function SheetLayer({ sheet, isTop }: SheetLayerProps): ReactElement {
     <View
       collapsable={false}
       aria-hidden={!isTop}
-      style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}
+      onAccessibilityEscape={() => closeSheet()}
+      style={StyleSheet.absoluteFill}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: BACKDROP_COLOR }, backdropStyle]}
@@ -69,6 +73,8 @@ export function SheetLayer({ sheet, isTop }: SheetLayerProps): ReactElement {
           className="flex-1"
           onPress={() => closeSheet()}
         />
+        {/* Continues the sheet behind a translucent or sliding keyboard. */}
+        <View className="bg-background" style={{ height: keyboardHeight }} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -77,11 +83,16 @@ export function SheetLayer({ sheet, isTop }: SheetLayerProps): ReactElement {
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        // On iOS the sheet's pan activates before that of the picker's wheel.
+        enableContentPanningGesture={content.type !== DateTimeSheet}
         activeOffsetY={[-8, 8]}
         failOffsetX={[-12, 12]}
         animatedIndex={animatedIndex}
         animationConfigs={SLIDE_ANIMATION}
-        topInset={insets.top + TOP_MARGIN}
+        topInset={insets.top}
+        bottomInset={keyboardHeight}
+        // The margin is not part of `topInset`: after a resize, the library ignores a move to position 0.
+        maxDynamicContentSize={availableHeight - TOP_MARGIN}
         handleComponent={SheetHandle}
         backgroundComponent={null}
         style={{

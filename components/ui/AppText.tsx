@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ThemeColorName } from '@/constants/palette';
@@ -10,6 +10,7 @@ export interface AppTextProps extends TextProps {
   tone?: ThemeColorName;
   /** A data-driven color, which takes precedence over `tone`. */
   color?: string;
+  ref?: Ref<Text>;
 }
 
 export function AppText({

@@ -1,0 +1,3 @@
+import { Easing } from 'react-native-reanimated';
+
+export const SLIDE_ANIMATION = { duration: 240, easing: Easing.out(Easing.cubic) };
