@@ -1,4 +1,5 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
+import chunk from 'lodash/chunk';
 
 import { listChangedCollections } from '@/domain/planner/changeSet';
 import { mapCollections } from '@/domain/planner/plannerData';
@@ -23,6 +24,9 @@ import {
   planPageUpdate,
   splitIntoPages,
 } from './storagePages';
+
+/** Android runs a query again for each 2 MB of its result; this many full pages stay below that. */
+const PAGES_PER_READ = 50;
 
 export type KeyValueStorage = Pick<
   AsyncStorageStatic,
@@ -70,6 +74,15 @@ export function createPagedRepository(storage: KeyValueStorage): Repository {
     return pageIds;
   }
 
+  async function readPageJson(pageIds: number[]): Promise<Map<string, string | null>> {
+    const entries = [];
+    // In sequence, because AsyncStorage merges concurrent calls into one query.
+    for (const keys of chunk(pageIds.map(getPageKey), PAGES_PER_READ)) {
+      entries.push(...(await storage.multiGet(keys)));
+    }
+    return new Map(entries);
+  }
+
   async function removePages(pageIds: number[]): Promise<void> {
     if (pageIds.length === 0) return;
     // The root no longer names these pages, so after a failure the next load removes them.
@@ -103,9 +116,7 @@ export function createPagedRepository(storage: KeyValueStorage): Repository {
 
     const { pageIds, settings } = parseRoot(rootJson);
     const referencedIds = new Set(Object.values(pageIds).flat());
-    const jsonByKey = new Map(
-      referencedIds.size > 0 ? await storage.multiGet([...referencedIds].map(getPageKey)) : [],
-    );
+    const jsonByKey = await readPageJson([...referencedIds]);
     const pages = mapCollections((name) =>
       pageIds[name].map((id) => ({
         id,

@@ -37,6 +37,19 @@ describe('loading', () => {
     });
   });
 
+  it('reads at most 50 pages per query', async () => {
+    const pageSizedEvents = times(60, (index) => ({
+      id: `event-${index}`,
+      note: 'x'.repeat(20_000),
+    }));
+    const { storage } = await storeRecords({ events: pageSizedEvents });
+    const multiGet = jest.spyOn(storage, 'multiGet');
+
+    await reloadRecords(storage);
+
+    expect(multiGet.mock.calls.map(([keys]) => keys.length)).toEqual([50, 10]);
+  });
+
   it('removes a page that the root does not name', async () => {
     const { storage } = await storeRecords({ events: [event] });
     storage.values.set('dittoday:page:99', '[]');
