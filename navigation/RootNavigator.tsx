@@ -35,12 +35,18 @@ const SCREEN_LOADERS: Record<StackedRouteName, () => ComponentType> = {
   Notices: () => require('@/screens/NoticesScreen').NoticesScreen,
 };
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, a swipe anywhere goes back by default, which competes with rows, sliders and maps.
+  fullScreenGestureEnabled: false,
+};
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   useClockUpdates();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {Object.entries(SCREEN_LOADERS).map(([name, loadScreen]) => (
         <Stack.Screen key={name} name={name as StackedRouteName} getComponent={loadScreen} />

@@ -24,6 +24,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     openSheet(<TemplatePickerSheet date={date} time={null} />);
   }
 
+  function openTab(tab: string): void {
+    const target = state.routes.find((route) => route.name === tab)?.key;
+    // `useScrollToTop` listens to this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(tab);
+  }
+
   function renderTab(sectionId: 'calendar' | 'agenda' | 'clients' | 'todos'): ReactElement {
     const { label, icon, tab } = MENU_SECTIONS[sectionId];
     const tone = tab === activeTab ? 'brand' : 'foregroundMuted';
@@ -32,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         label={label}
         role="tab"
         aria-selected={tab === activeTab}
-        onPress={() => navigation.navigate(tab)}
+        onPress={() => openTab(tab)}
         className="flex-1 items-center justify-center gap-1"
       >
         {tab === activeTab && (

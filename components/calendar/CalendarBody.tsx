@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { MonthView } from '@/components/month/MonthView';
 import { TimeGrid } from '@/components/timeGrid/TimeGrid';
@@ -8,6 +9,8 @@ import { YearView } from '@/components/year/YearView';
 import { useCalendarActions, useCalendarState } from '@/hooks/useCalendar';
 
 const PINCH_SCALE_THRESHOLD = 1.25;
+/** On Android, a scroll view cancels a vertical pinch before the pinch reaches its own threshold. */
+const PINCH_ACTIVATES_ON_TOUCH = Platform.OS === 'android';
 /** The body's share of the window height, used until the body is measured. */
 const ESTIMATED_HEIGHT_FRACTION = 0.7;
 
@@ -23,10 +26,12 @@ export function CalendarBody(): ReactElement {
 
   const pinchGesture = Gesture.Pinch()
     .withTestId('calendar-pinch')
-    .runOnJS(true)
+    .onTouchesDown(({ numberOfTouches }, stateManager) => {
+      if (PINCH_ACTIVATES_ON_TOUCH && numberOfTouches === 2) stateManager.activate();
+    })
     .onEnd(({ scale }) => {
-      if (scale > PINCH_SCALE_THRESHOLD) stepView(-1);
-      else if (scale < 1 / PINCH_SCALE_THRESHOLD) stepView(1);
+      if (scale > PINCH_SCALE_THRESHOLD) scheduleOnRN(stepView, -1);
+      else if (scale < 1 / PINCH_SCALE_THRESHOLD) scheduleOnRN(stepView, 1);
     });
 
   return (

@@ -7,6 +7,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useStores } from '@/hooks/useAppContext';
 
+// `adjustsFontSizeToFit` does not scale a line height. On iOS, a frame that is rounded to just
+// below it fits no font size, so the text would shrink to 4 points.
+const FITTED_TEXT_STYLE = { lineHeight: undefined, includeFontPadding: false };
+
 interface TabHeaderProps {
   overline: string;
   title: string;
@@ -37,10 +41,11 @@ export function TabHeader({
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={FITTED_TEXT_STYLE}
       >
         {overline}
       </AppText>
-      <View className="flex-row items-center">
+      <View className="mt-0.5 flex-row items-center">
         <AppText
           role="heading"
           variant="pageTitle"
@@ -48,6 +53,7 @@ export function TabHeader({
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           className="shrink"
+          style={FITTED_TEXT_STYLE}
         >
           {title}
         </AppText>

@@ -30,19 +30,12 @@ const RESTING_POINTER: DragPointer = {
   viewportY: 0,
 };
 
-/**
- * Tracks the finger during a drag. The pan activates only after a block's long press has called
- * `startDrag`, so until then scrolling and paging win.
- */
-export function useEventDrag(): EventDragControls {
-  const { playHaptic } = useServices();
-  const [drag, setDrag] = useState<EventDrag | null>(null);
-  // The gesture's own translation omits the movement before it activates.
-  const origin = useSharedValue({ x: 0, y: 0 });
-  const isDragging = useSharedValue(false);
-  const pointer = useSharedValue<DragPointer>({ ...RESTING_POINTER, status: 'cancelled' });
-
-  const gesture = Gesture.Pan()
+function createDragGesture(
+  origin: SharedValue<{ x: number; y: number }>,
+  isDragging: SharedValue<boolean>,
+  pointer: SharedValue<DragPointer>,
+): PanGesture {
+  return Gesture.Pan()
     .withTestId('event-drag')
     .manualActivation(true)
     .maxPointers(1)
@@ -67,6 +60,21 @@ export function useEventDrag(): EventDragControls {
     .onFinalize((_event, isSuccessful) =>
       pointer.set({ ...pointer.get(), status: isSuccessful ? 'released' : 'cancelled' }),
     );
+}
+
+/**
+ * Tracks the finger during a drag. The pan activates only after a block's long press has called
+ * `startDrag`, so until then scrolling and paging win.
+ */
+export function useEventDrag(): EventDragControls {
+  const { playHaptic } = useServices();
+  const [drag, setDrag] = useState<EventDrag | null>(null);
+  // The gesture's own translation omits the movement before it activates.
+  const origin = useSharedValue({ x: 0, y: 0 });
+  const isDragging = useSharedValue(false);
+  const pointer = useSharedValue<DragPointer>({ ...RESTING_POINTER, status: 'cancelled' });
+  // One instance, because the carousel rebuilds its own gesture whenever this one changes.
+  const [gesture] = useState(() => createDragGesture(origin, isDragging, pointer));
 
   function startDrag(nextDrag: EventDrag): void {
     playHaptic('impact');
