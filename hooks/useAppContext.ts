@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import type { Stores } from '@/stores/createStores';
 import type { Services } from '@/types/services.types';
 
-export interface AppContextValue {
+interface AppContextValue {
   services: Services;
   stores: Stores;
 }

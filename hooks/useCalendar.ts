@@ -29,6 +29,10 @@ export function useModeActions(): ModeActions {
   return useStores().modeStore.getState().actions;
 }
 
+export function useModeBarInset(): number {
+  return useStore(useStores().modeStore, (state) => state.barInset);
+}
+
 export function useVisiblePeriod(): DateRange {
   const view = useCalendarState((state) => state.view);
   const focusedDate = useCalendarState((state) => state.focusedDate);

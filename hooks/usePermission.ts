@@ -4,7 +4,7 @@ import type { Permission, PermissionStatus } from '@/types/device.types';
 
 import { useAppStateListener } from './useAppStateListener';
 
-export interface PermissionControls {
+interface PermissionControls {
   isDenied: boolean;
   /** Resolves to true when access is granted. */
   requestAccess: () => Promise<boolean>;

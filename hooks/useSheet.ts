@@ -7,7 +7,7 @@ import { useStores } from './useAppContext';
 
 export const SheetIdContext = createContext<number | null>(null);
 
-export interface SheetControls {
+interface SheetControls {
   openSheet: OverlayState['openSheet'];
   /** Closes the sheet that contains the calling component, then runs `action` at most once. */
   closeSheet: (action?: () => void) => void;

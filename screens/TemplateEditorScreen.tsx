@@ -9,58 +9,43 @@ import { useRecordForm } from '@/components/forms/useRecordForm';
 import { EditorScreen } from '@/components/layout/EditorScreen';
 import { TemplateIconField } from '@/components/templates/TemplateIconField';
 import { useTemplateDeletion } from '@/components/templates/useTemplateDeletion';
+import { useTemplateSaving } from '@/components/templates/useTemplateSaving';
 import { CardGroup } from '@/components/ui/Card';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TemplateWeeklyFields } from '@/components/weekly/TemplateWeeklyFields';
 import { formatEventStart } from '@/domain/events/eventTime';
 import { findRecord } from '@/domain/planner/plannerData';
-import { createTemplate } from '@/domain/templates/templateFactory';
-import { getFirstUnstartedDate } from '@/domain/weekly/ruleDates';
-import {
-  applyWeeklyOption,
-  findPrimaryRule,
-  getWeeklyTime,
-  templateFormSchema,
-  type TemplateFormValues,
-} from '@/domain/weekly/templateRules';
+import { createTemplate, suggestTemplateColor } from '@/domain/templates/templateFactory';
+import { findPrimaryRule, templateFormSchema } from '@/domain/weekly/templateRules';
 import { useServices } from '@/hooks/useAppContext';
 import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
 import { usePlannerActions, useSetting } from '@/hooks/usePlanner';
-import { useTemplatePlanning } from '@/hooks/useTemplatePlanning';
 import type { RootScreenProps } from '@/types/navigation.types';
-import { getDatePart, getTimePart, toLocalDateTime } from '@/utils/localTime';
+import { getTimePart, toLocalDateTime } from '@/utils/localTime';
 
 export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'>): ReactElement {
   const { templateId, draft, firstEventStart } = route.params;
   const { clock, createId } = useServices();
-  const { commitChanges, getPlannerData } = usePlannerActions();
+  const { getPlannerData } = usePlannerActions();
   const clockFormat = useSetting('clock');
-  const planTemplate = useTemplatePlanning();
   const deleteTemplate = useTemplateDeletion();
   const template = useInitialPlannerData(({ templates }) => findRecord(templates, templateId));
   const primaryRule = useInitialPlannerData(
     (plannerData) =>
       template && findPrimaryRule(plannerData, template, toLocalDateTime(clock.getNow())),
   );
+  const saveTemplate = useTemplateSaving(primaryRule?.id, firstEventStart);
   const form = useRecordForm(templateFormSchema, () => ({
-    ...(template ?? createTemplate(createId(), clock.getNow(), draft)),
+    ...(template ??
+      createTemplate(createId(), clock.getNow(), {
+        color: suggestTemplateColor(getPlannerData().templates),
+        ...draft,
+      })),
     weekdays: primaryRule?.weekdays ?? [],
     weeklyTime: firstEventStart ? getTimePart(firstEventStart) : (primaryRule?.time ?? null),
   }));
   const { field: defaultStart } = useController({ control: form.control, name: 'defaultStart' });
   const { field: pinned } = useController({ control: form.control, name: 'pinned' });
-
-  function saveTemplate({ weekdays, weeklyTime, ...values }: TemplateFormValues): Promise<boolean> {
-    const now = toLocalDateTime(clock.getNow());
-    const time = getWeeklyTime(weeklyTime, values.defaultStart);
-    const startDate = firstEventStart
-      ? getDatePart(firstEventStart)
-      : getFirstUnstartedDate(time, now);
-    const weeklyOption = { ruleId: primaryRule?.id, weekdays, time, startDate };
-    if (firstEventStart) return planTemplate(values, firstEventStart, undefined, weeklyOption);
-    const ruleChanges = applyWeeklyOption(getPlannerData(), values, weeklyOption, now, createId);
-    return commitChanges({ ...ruleChanges, templates: { put: [values] } }, `${values.name} saved`);
-  }
 
   return (
     <EditorScreen
@@ -99,8 +84,9 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
             onClear={() => defaultStart.onChange(null)}
           />
         }
-      />
-      <TemplateWeeklyFields primaryRuleId={primaryRule?.id} />
+      >
+        <TemplateWeeklyFields primaryRuleId={primaryRule?.id} />
+      </SharedFormFields>
       <CardGroup>
         <SwitchRow
           icon="push-pin"

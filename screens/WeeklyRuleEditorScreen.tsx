@@ -10,6 +10,7 @@ import { CardGroup } from '@/components/ui/Card';
 import { RuleScheduleFields } from '@/components/weekly/RuleScheduleFields';
 import { RuleStatusNotice } from '@/components/weekly/RuleStatusNotice';
 import { RuleSummary } from '@/components/weekly/RuleSummary';
+import { SkippedDatesRow } from '@/components/weekly/SkippedDatesRow';
 import { useWeeklyRuleChanges } from '@/components/weekly/useWeeklyRuleChanges';
 import { findRecord } from '@/domain/planner/plannerData';
 import { createWeeklyRule } from '@/domain/weekly/ruleFactory';
@@ -18,6 +19,7 @@ import { useServices } from '@/hooks/useAppContext';
 import { useNow } from '@/hooks/useClock';
 import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
 import { useSetting } from '@/hooks/usePlanner';
+import type { Template } from '@/types/event.types';
 import type { RootScreenProps } from '@/types/navigation.types';
 import { getDatePart } from '@/utils/localTime';
 
@@ -38,6 +40,11 @@ export function WeeklyRuleEditorScreen({
   );
   const isAllDay = useWatch({ control: form.control, name: 'allDay' });
 
+  /** A stored rule and a repeated event keep their time. */
+  function applyDefaultStart({ defaultStart }: Template): void {
+    if (defaultStart && !rule && !draft && !isAllDay) form.setValue('time', defaultStart);
+  }
+
   return (
     <EditorScreen
       title={rule ? 'Edit weekly event' : 'New weekly event'}
@@ -55,9 +62,10 @@ export function WeeklyRuleEditorScreen({
         placeholder="Title, such as Yoga"
       />
       <CardGroup className="-mt-3">
-        <TemplateField />
+        <TemplateField onApply={applyDefaultStart} />
       </CardGroup>
       <RuleScheduleFields />
+      {rule && <SkippedDatesRow ruleId={rule.id} />}
       <RuleSummary rule={rule} />
       <SharedFormFields isAllDay={isAllDay} groupTitle="Details" />
     </EditorScreen>

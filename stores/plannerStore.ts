@@ -2,13 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { applyChangeSet, invertChangeSet, isValidChangeSet } from '@/domain/planner/changeSet';
 import { createEmptyRecords, createPlannerData } from '@/domain/planner/plannerData';
+import { detachMissingReferences } from '@/domain/planner/references';
 import type { ChangeSet, PlannerData, PlannerRecords } from '@/types/planner.types';
 import type { LoadResult, Repository } from '@/types/repository.types';
 import type { Settings } from '@/types/settings.types';
 
 import type { ToastState } from './toastStore';
 
-export type LoadStatus = 'loading' | 'unreadable' | LoadResult['status'];
+type LoadStatus = 'loading' | 'unreadable' | LoadResult['status'];
 
 export interface PlannerActions {
   getPlannerData: () => PlannerData;
@@ -35,7 +36,7 @@ export function createPlannerStore(
   defaultSettings: Settings,
   toastStore: StoreApi<ToastState>,
 ): StoreApi<PlannerState> {
-  const { showToast, hideToast } = toastStore.getState();
+  const { showToast, hideUndoToast } = toastStore.getState();
   let persistedData = createPlannerData(createEmptyRecords(), defaultSettings);
   /** Resolves to false when the last queued write, or one that it builds on, failed. */
   let writeQueue = Promise.resolve(true);
@@ -65,17 +66,22 @@ export function createPlannerStore(
       });
       writeQueue = write;
       // An undo is valid only until the next commit.
-      if (toastStore.getState().toast?.onUndo) hideToast();
+      hideUndoToast();
       set({ data });
       return write;
     }
 
-    async function commitChanges(changeSet: ChangeSet, undoMessage?: string): Promise<boolean> {
-      if (!isValidChangeSet(changeSet)) {
+    async function commitChanges(
+      requestedChanges: ChangeSet,
+      undoMessage?: string,
+    ): Promise<boolean> {
+      if (!isValidChangeSet(requestedChanges)) {
         showSaveError();
         return false;
       }
       const previousData = get().data;
+      // An undo or a rollback can remove a record that an open editor references.
+      const changeSet = detachMissingReferences(previousData, requestedChanges);
       const write = commitData(applyChangeSet(previousData, changeSet), () =>
         repository.writeChanges(changeSet),
       );

@@ -11,6 +11,8 @@ export interface ToastState {
   /** Replaces the current toast. */
   showToast: (toast: ToastOptions) => void;
   hideToast: () => void;
+  /** Hides the current toast only if it offers an undo. */
+  hideUndoToast: () => void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
@@ -18,5 +20,6 @@ export function createToastStore(): StoreApi<ToastState> {
     toast: null,
     showToast: (toast) => set({ toast }),
     hideToast: () => set({ toast: null }),
+    hideUndoToast: () => set((state) => (state.toast?.onUndo ? { toast: null } : state)),
   }));
 }

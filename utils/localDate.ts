@@ -84,6 +84,10 @@ export function getDayDifference(fromDate: LocalDate, toDate: LocalDate): number
   return toDayNumber(toDate) - toDayNumber(fromDate);
 }
 
+export function countRangeDays({ fromDate, toDate }: DateRange): number {
+  return getDayDifference(fromDate, toDate) + 1;
+}
+
 export function getWeekStartDate(date: LocalDate, weekStart: WeekStart): LocalDate {
   return addDays(date, -getWeekdayIndex(getWeekday(date), weekStart));
 }

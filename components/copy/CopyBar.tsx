@@ -66,7 +66,7 @@ export function CopyBar({ source, copyIds }: CopyBarProps): ReactElement {
   return (
     <ModeBar
       title={copyIds.length === 0 ? `Copying ${sourceTitle}` : counterTitle}
-      hint={TARGET_HINTS[view] + (client ? ` for ${client.name}` : '')}
+      hint={`${TARGET_HINTS[view]} ${client ? `for ${client.name}` : 'to paste'}`}
       titleAction={
         source.type === 'template'
           ? { label: 'Switch template', onPress: switchTemplate }

@@ -7,9 +7,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { ON_GRADIENT_COLOR } from '@/constants/palette';
+import { getPeriod } from '@/domain/calendar/period';
 import { useCalendarState, useVisiblePeriod } from '@/hooks/useCalendar';
+import { useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
-import { getDayDifference } from '@/utils/localDate';
+import { countRangeDays } from '@/utils/localDate';
 
 import { RangeCopySheet } from './RangeCopySheet';
 import { TemplateSourceSheet } from './TemplateSourceSheet';
@@ -25,9 +27,9 @@ export function CopyShortcuts(): ReactElement {
   const period = useVisiblePeriod();
   const focusedDate = useCalendarState((state) => state.focusedDate);
   const hasDayColumns = useCalendarState(({ view }) => view === 'day' || view === 'week');
-  const range = hasDayColumns ? period : { fromDate: focusedDate, toDate: focusedDate };
-  const copyLabel =
-    COPY_LABELS_BY_DAY_COUNT[getDayDifference(period.fromDate, period.toDate) + 1] ?? 'Copy days';
+  const weekStart = useSetting('weekStart');
+  const range = hasDayColumns ? period : getPeriod('week', focusedDate, { weekDays: 7, weekStart });
+  const copyLabel = COPY_LABELS_BY_DAY_COUNT[countRangeDays(period)] ?? 'Copy days';
 
   const shortcuts: ActionItem[] = [
     {

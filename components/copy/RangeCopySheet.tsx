@@ -17,7 +17,7 @@ import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
 import { usePlannerActions } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import type { DateRange, LocalDate } from '@/types/date.types';
-import { addDays, getDayDifference } from '@/utils/localDate';
+import { addDays, countRangeDays } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 
 import { RangeCopySummary } from './RangeCopySummary';
@@ -57,10 +57,7 @@ export function RangeCopySheet(initialRange: DateRange): ReactElement {
   }
 
   return (
-    <Sheet
-      title="Copy days"
-      subtitle={formatCount(getDayDifference(range.fromDate, range.toDate) + 1, 'day')}
-    >
+    <Sheet title="Copy days" subtitle={formatCount(countRangeDays(range), 'day')}>
       <DateRangeRows value={range} onChange={setRange} />
       <Section title="Paste">
         <CardGroup>

@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/Notice';
 import { MAX_COPY_COUNT, MAX_COPY_RANGE_DAYS, MAX_YEAR } from '@/constants/limits';
 import type { RangeCopyError, RangeCopyPlan, RangeCopyRequest } from '@/domain/calendar/rangeCopy';
 import { formatDateRange } from '@/utils/dateFormat';
-import { addDays, getDayDifference } from '@/utils/localDate';
+import { addDays, countRangeDays } from '@/utils/localDate';
 import { formatCount } from '@/utils/text';
 
 const ERROR_MESSAGES: Record<RangeCopyError, string> = {
@@ -20,14 +20,11 @@ interface RangeCopySummaryProps {
 }
 
 export function RangeCopySummary({ request, plan }: RangeCopySummaryProps): ReactElement {
-  const { fromDate, toDate, targetDate, repeatCount } = request;
+  const { targetDate, repeatCount } = request;
   const { copies, weeklyCount, existingCount, error } = plan;
   if (error) return <Notice tone="danger" icon="error-outline" message={ERROR_MESSAGES[error]} />;
 
-  const lastTargetDate = addDays(
-    targetDate,
-    repeatCount * (getDayDifference(fromDate, toDate) + 1) - 1,
-  );
+  const lastTargetDate = addDays(targetDate, repeatCount * countRangeDays(request) - 1);
   const omissions = [
     weeklyCount > 0 && formatCount(weeklyCount, 'weekly event'),
     existingCount > 0 && `${formatCount(existingCount, 'event')} already there`,

@@ -1,8 +1,10 @@
 import isEqual from 'lodash/isEqual';
 
+import { useTimeOffDeletion } from '@/components/timeOff/useTimeOffDeletion';
 import { useOccurrenceScope } from '@/components/weekly/useOccurrenceScope';
 import { deleteEvent, saveEvent } from '@/domain/events/eventChanges';
 import { findEvent } from '@/domain/events/eventQueries';
+import { isTimeOffEvent } from '@/domain/timeOff/timeOff';
 import { detachOccurrence } from '@/domain/weekly/editedOccurrences';
 import {
   canUpdateFollowing,
@@ -28,6 +30,7 @@ export function useEventChanges(): EventChanges {
   const { createId, playHaptic } = useServices();
   const { commitChanges, getPlannerData } = usePlannerActions();
   const chooseScope = useOccurrenceScope();
+  const removeTimeOff = useTimeOffDeletion();
 
   function addEvent(event: CalendarEvent): Promise<boolean> {
     playHaptic('success');
@@ -54,6 +57,8 @@ export function useEventChanges(): EventChanges {
   }
 
   async function removeEvent(event: CalendarEvent): Promise<boolean> {
+    if (isTimeOffEvent(event)) return removeTimeOff(event);
+
     const rule = findSeriesRule(getPlannerData(), event);
     const scope = rule ? await chooseScope('delete', rule, event) : 'single';
     if (!scope) return false;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { DEFAULT_SHARED_FIELDS, DEFAULT_START_TIME } from '@/domain/events/eventFactory';
 import type { LocalTime } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
@@ -19,7 +20,10 @@ export function AllDayField({ time, onTimeChange }: AllDayFieldProps): ReactElem
   const { field: durationMin } = useController<AllDayValues, 'durationMin'>({
     name: 'durationMin',
   });
-  const [timedValues, setTimedValues] = useState({ time: '09:00', durationMin: 60 });
+  const [timedValues, setTimedValues] = useState({
+    time: DEFAULT_START_TIME,
+    durationMin: DEFAULT_SHARED_FIELDS.durationMin,
+  });
 
   function setAllDay(isAllDay: boolean): void {
     const dayCount = Math.ceil(durationMin.value / MINUTES_PER_DAY) || 1;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDateTimePicker } from '@/components/sheets/useDateTimePicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, type RowProps } from '@/components/ui/Row';
+import { DEFAULT_START_TIME } from '@/domain/events/eventFactory';
 import { useToday } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/usePlanner';
 import type { LocalDate, LocalTime } from '@/types/date.types';
@@ -15,8 +16,6 @@ interface PickerRowProps<Value> {
   onChange: (value: Value) => void;
   /** Makes the value optional. */
   onClear?: () => void;
-  /** Shown while `value` is null. */
-  placeholder?: string;
 }
 
 interface ClearableRowProps extends RowProps {
@@ -43,7 +42,6 @@ export function DateRow({
   value,
   onChange,
   onClear,
-  placeholder = 'None',
 }: PickerRowProps<LocalDate>): ReactElement {
   const { pickDate } = useDateTimePicker();
   const today = useToday();
@@ -57,7 +55,7 @@ export function DateRow({
     <ClearableRow
       icon="event"
       title={title}
-      value={value ? formatDate(value, 'shortWeekdayDayMonthYear') : placeholder}
+      value={value ? formatDate(value, 'shortWeekdayDayMonthYear') : 'None'}
       onPress={handlePress}
       onClear={value ? onClear : undefined}
     />
@@ -69,13 +67,12 @@ export function TimeRow({
   value,
   onChange,
   onClear,
-  placeholder = 'None',
 }: PickerRowProps<LocalTime>): ReactElement {
   const { pickTime } = useDateTimePicker();
   const clock = useSetting('clock');
 
   async function handlePress(): Promise<void> {
-    const time = await pickTime(title, value ?? '09:00');
+    const time = await pickTime(title, value ?? DEFAULT_START_TIME);
     if (time) onChange(time);
   }
 
@@ -83,7 +80,7 @@ export function TimeRow({
     <ClearableRow
       icon="schedule"
       title={title}
-      value={value ? formatTime(value, clock) : placeholder}
+      value={value ? formatTime(value, clock) : 'None'}
       onPress={handlePress}
       onClear={value ? onClear : undefined}
     />

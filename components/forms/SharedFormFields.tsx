@@ -19,6 +19,8 @@ interface SharedFormFieldsProps {
   groupTitle: string;
   /** A row before the clients, location and reminder rows. */
   firstRow?: ReactNode;
+  /** Sections before the comment. */
+  children?: ReactNode;
 }
 
 /** The fields of `SharedFields`, for the template, event and weekly rule editors. */
@@ -26,6 +28,7 @@ export function SharedFormFields({
   isAllDay,
   groupTitle,
   firstRow,
+  children,
 }: SharedFormFieldsProps): ReactElement {
   const { control } = useFormContext<SharedFields>();
   const { getPlannerData } = usePlannerActions();
@@ -61,6 +64,7 @@ export function SharedFormFields({
           />
         </CardGroup>
       </Section>
+      {children}
       <FormTextField
         control={control}
         name="comment"

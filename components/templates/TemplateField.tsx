@@ -5,16 +5,21 @@ import { useDialogs } from '@/components/sheets/useDialogs';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import { EVENT_COLORS } from '@/constants/palette';
-import { pickSharedFields } from '@/domain/events/eventFactory';
 import { findRecord } from '@/domain/planner/plannerData';
+import { mergeTemplateFields } from '@/domain/templates/templateFactory';
 import { usePlannerData } from '@/hooks/usePlanner';
 import type { CalendarEvent, SharedFields, Template } from '@/types/event.types';
 import { sortByName } from '@/utils/text';
 
 type TemplateValues = SharedFields & Pick<CalendarEvent, 'title' | 'templateId' | 'allDay'>;
 
+interface TemplateFieldProps {
+  /** Runs after the template's values are in the form. */
+  onApply?: (template: Template) => void;
+}
+
 /** Edits `templateId` of the surrounding event or weekly rule form, and copies the template's values. */
-export function TemplateField(): ReactElement {
+export function TemplateField({ onApply }: TemplateFieldProps): ReactElement {
   const { getValues, reset } = useFormContext<TemplateValues>();
   const { field } = useController<TemplateValues, 'templateId'>({ name: 'templateId' });
   const templateId = field.value;
@@ -24,12 +29,8 @@ export function TemplateField(): ReactElement {
   function applyTemplate(template: Template | null): void {
     if (template) {
       const values = getValues();
-      const durationMin = values.allDay ? values.durationMin : template.durationMin;
-      const comment = values.comment || template.comment;
-      reset(
-        { ...values, ...pickSharedFields(template), title: template.name, durationMin, comment },
-        { keepDefaultValues: true },
-      );
+      reset({ ...values, ...mergeTemplateFields(values, template) }, { keepDefaultValues: true });
+      onApply?.(template);
     }
     field.onChange(template?.id ?? null);
   }

@@ -54,9 +54,9 @@ export function TimeOffRow({ item, onToggleRule }: TimeOffRowProps): ReactElemen
             leading={<IconTile icon="event-repeat" color={item.rule.color} />}
             trailing={
               <Icon
-                name={item.isSkipped ? 'check-box' : 'check-box-outline-blank'}
+                name={item.isSkipped ? 'check-circle' : 'radio-button-unchecked'}
                 size={24}
-                tone={item.isSkipped ? 'action' : 'foregroundMuted'}
+                tone={item.isSkipped ? 'action' : 'borderStrong'}
               />
             }
             onPress={() => onToggleRule(item.rule.id)}

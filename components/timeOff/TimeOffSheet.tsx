@@ -5,18 +5,14 @@ import { DateRangeRows } from '@/components/forms/DateRangeRows';
 import { ListSheet } from '@/components/sheets/ListSheet';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
-import {
-  countRangeDays,
-  previewTimeOff,
-  takeTimeOff,
-  timeOffRangeSchema,
-} from '@/domain/timeOff/timeOff';
+import { previewTimeOff, takeTimeOff, timeOffRangeSchema } from '@/domain/timeOff/timeOff';
 import { useServices } from '@/hooks/useAppContext';
 import { useModeActions } from '@/hooks/useCalendar';
 import { useNow } from '@/hooks/useClock';
 import { usePlannerActions, usePlannerData } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import type { DateRange } from '@/types/date.types';
+import { countRangeDays } from '@/utils/localDate';
 import { formatCount, joinDetails } from '@/utils/text';
 
 import { listSkippedStarts, listTimeOffItems } from './timeOffItems';
@@ -48,7 +44,7 @@ export function TimeOffSheet(initialRange: DateRange): ReactElement {
     playHaptic('success');
     commitChanges(
       takeTimeOff(getPlannerData(), range, excludedRuleIds, createId()),
-      joinDetails('Time off added', skippedText && `${skippedText} skipped`),
+      skippedText ? `Time off · ${skippedText} skipped` : 'Time off added',
     );
   }
 

@@ -1,5 +1,6 @@
 import type { StatusTone } from '@/components/ui/Badge';
-import type { RuleOccurrenceDates, TimeOffPreview } from '@/domain/timeOff/timeOff';
+import type { TimeOffPreview } from '@/domain/timeOff/timeOff';
+import type { RuleOccurrenceDates } from '@/domain/weekly/skippedOccurrences';
 import type { LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
 import { joinDateTime } from '@/utils/localTime';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IntegerField } from '@/components/forms/IntegerField';
 import { AppText } from '@/components/ui/AppText';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
-import { formatInterval } from '@/domain/trackers/trackerText';
+import { formatDayInterval } from '@/domain/trackers/trackerText';
 import type { Tracker } from '@/types/tracker.types';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 14, 30, 90];
@@ -38,7 +38,7 @@ export function IntervalField(): ReactElement {
             key={dayCount}
             isStretched
             label={`${dayCount}`}
-            accessibilityLabel={formatInterval(dayCount)}
+            accessibilityLabel={formatDayInterval(dayCount)}
             isSelected={dayCount === value}
             onPress={() => onChange(dayCount)}
           />

@@ -13,7 +13,7 @@ import { SwipeCard } from '@/components/ui/SwipeCard';
 import { MENU_SECTIONS } from '@/constants/menuSections';
 import { getCycleFraction, getDueDate } from '@/domain/trackers/trackerDates';
 import { isDoneToday } from '@/domain/trackers/trackerHistory';
-import { formatInterval, formatTrackerDueDate } from '@/domain/trackers/trackerText';
+import { formatDayInterval, formatTrackerDueDate } from '@/domain/trackers/trackerText';
 import { useToday } from '@/hooks/useClock';
 import { useSheet } from '@/hooks/useSheet';
 import type { Tracker } from '@/types/tracker.types';
@@ -63,7 +63,7 @@ export function TrackerCard({ tracker }: TrackerCardProps): ReactElement {
             {...triggerProps}
             leading={<IconTile icon={MENU_SECTIONS.trackers.icon} color={color} />}
             title={name}
-            subtitle={`${formatInterval(intervalDays)} · due ${formatTrackerDueDate(tracker, today)}`}
+            subtitle={`${formatDayInterval(intervalDays)} · due ${formatTrackerDueDate(tracker, today)}`}
             badge={getDueBadge(getDayDifference(today, getDueDate(tracker)))}
             onPress={() =>
               closeSheet(() => navigation.navigate('TrackerEditor', { trackerId: id }))

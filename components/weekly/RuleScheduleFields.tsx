@@ -9,7 +9,7 @@ import { CardGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { MAX_INTERVAL_WEEKS } from '@/constants/limits';
-import { formatInterval } from '@/domain/weekly/recurrenceText';
+import { formatWeekInterval } from '@/domain/weekly/recurrenceText';
 import type { WeeklyRule } from '@/types/event.types';
 
 import { WeekdayChips } from './WeekdayChips';
@@ -40,7 +40,7 @@ export function RuleScheduleFields(): ReactElement {
     showActions({
       title: 'Repeat',
       actions: range(1, MAX_INTERVAL_WEEKS + 1).map((weekCount) => ({
-        label: formatInterval(weekCount),
+        label: formatWeekInterval(weekCount),
         isSelected: weekCount === intervalWeeks.value,
         onPress: () => intervalWeeks.onChange(weekCount),
       })),
@@ -59,7 +59,7 @@ export function RuleScheduleFields(): ReactElement {
           <Row
             icon="repeat"
             title="Repeat"
-            value={formatInterval(intervalWeeks.value)}
+            value={formatWeekInterval(intervalWeeks.value)}
             onPress={chooseInterval}
           />
           <DateRow title="Start date" value={startDate.value} onChange={startDate.onChange} />

@@ -12,7 +12,11 @@ import { formatEventTimeRange } from '@/domain/events/eventTime';
 import { formatEventTitle } from '@/domain/events/eventTitle';
 import { findRecord } from '@/domain/planner/plannerData';
 import { getOccurrence } from '@/domain/weekly/occurrences';
-import { formatInterval, formatRecurrence, formatRulePeriod } from '@/domain/weekly/recurrenceText';
+import {
+  formatRecurrence,
+  formatRulePeriod,
+  formatWeekInterval,
+} from '@/domain/weekly/recurrenceText';
 import type { RuleWithStatus } from '@/domain/weekly/ruleStatus';
 import { useToday } from '@/hooks/useClock';
 import { usePlannerData, useSetting } from '@/hooks/usePlanner';
@@ -55,7 +59,7 @@ export function WeeklyRuleCard({ rule, status }: RuleWithStatus): ReactElement {
             title={title}
             subtitle={joinDetails(
               timeText,
-              rule.intervalWeeks > 1 && formatInterval(rule.intervalWeeks),
+              rule.intervalWeeks > 1 && formatWeekInterval(rule.intervalWeeks),
               periodText,
             )}
             label={[title, formatRecurrence(rule), timeText, periodText, status]

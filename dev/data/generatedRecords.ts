@@ -45,7 +45,7 @@ const DEFAULT_COUNTS = {
   todoCount: 20,
 };
 
-export type RecordCounts = typeof DEFAULT_COUNTS;
+type RecordCounts = typeof DEFAULT_COUNTS;
 
 function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;

@@ -1,22 +1,16 @@
 import { EVENT_COLORS } from '@/constants/palette';
+import { createClient } from '@/domain/clients/clientFactory';
 import { createEvent } from '@/domain/events/eventFactory';
+import { createTemplate } from '@/domain/templates/templateFactory';
+import { createWeeklyRule } from '@/domain/weekly/ruleFactory';
 import type { Birthday } from '@/types/birthday.types';
 import type { Client } from '@/types/client.types';
-import type { CalendarEvent, SharedFields, Template, WeeklyRule } from '@/types/event.types';
+import type { CalendarEvent, Template, WeeklyRule } from '@/types/event.types';
 import type { SavedLocation } from '@/types/location.types';
 import type { Todo } from '@/types/todo.types';
 import type { Tracker } from '@/types/tracker.types';
 
 // Each function returns a valid record, with `fields` replacing the defaults.
-
-const SHARED_FIELDS: SharedFields = {
-  color: EVENT_COLORS.green,
-  durationMin: 60,
-  clientIds: [],
-  locationId: null,
-  comment: null,
-  reminderLeadMin: null,
-};
 
 let fixtureCount = 0;
 
@@ -25,48 +19,34 @@ function createFixtureId(): string {
 }
 
 export function createTemplateFixture(fields: Partial<Template> = {}): Template {
-  return {
-    ...SHARED_FIELDS,
-    id: createFixtureId(),
+  return createTemplate(createFixtureId(), new Date('2027-01-01T09:00Z'), {
     name: 'Gym',
     icon: 'fitness-center',
-    defaultStart: null,
-    pinned: false,
-    createdAt: '2027-01-01T09:00:00.000Z',
-    lastUsedAt: null,
+    color: EVENT_COLORS.green,
     ...fields,
-  };
+  });
 }
 
 export function createEventFixture(fields: Partial<CalendarEvent> = {}): CalendarEvent {
   return createEvent({
-    ...SHARED_FIELDS,
     id: createFixtureId(),
     title: 'Gym',
     start: '2027-03-09T18:00',
+    color: EVENT_COLORS.green,
     ...fields,
   });
 }
 
 export function createWeeklyRuleFixture(fields: Partial<WeeklyRule> = {}): WeeklyRule {
-  return {
-    ...SHARED_FIELDS,
+  return createWeeklyRule({
     id: createFixtureId(),
     title: 'Yoga',
-    templateId: null,
-    allDay: false,
-    importUid: null,
     weekdays: [1],
-    time: '09:00',
-    intervalWeeks: 1,
     weekStart: 1,
     startDate: '2027-03-01',
-    endDate: null,
-    paused: false,
-    pausedFromDate: null,
-    skippedDates: [],
+    color: EVENT_COLORS.green,
     ...fields,
-  };
+  });
 }
 
 export function createTrackerFixture(fields: Partial<Tracker> = {}): Tracker {
@@ -82,18 +62,7 @@ export function createTrackerFixture(fields: Partial<Tracker> = {}): Tracker {
 }
 
 export function createClientFixture(fields: Partial<Client> = {}): Client {
-  return {
-    id: createFixtureId(),
-    name: 'Maya Lind',
-    phone: null,
-    note: null,
-    photoUri: null,
-    deviceContactId: null,
-    locationId: null,
-    rates: [],
-    payments: [],
-    ...fields,
-  };
+  return { ...createClient(createFixtureId(), 'Maya Lind'), ...fields };
 }
 
 export function createLocationFixture(fields: Partial<SavedLocation> = {}): SavedLocation {
@@ -104,6 +73,7 @@ export function createLocationFixture(fields: Partial<SavedLocation> = {}): Save
     lng: 13.405,
     address: null,
     placeId: null,
+    createdAt: null,
     ...fields,
   };
 }

@@ -6,7 +6,7 @@ import {
 } from '@/domain/events/eventQueries';
 import type { DateRange, LocalDate, LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
-import { getDayDifference } from '@/utils/localDate';
+import { countRangeDays, getDayDifference } from '@/utils/localDate';
 import { addMinutes, getDatePart, MINUTES_PER_DAY } from '@/utils/localTime';
 
 export interface RangeCopyRequest extends DateRange {
@@ -16,7 +16,7 @@ export interface RangeCopyRequest extends DateRange {
   repeatCount: number;
 }
 
-export interface PlannedCopy {
+interface PlannedCopy {
   source: CalendarEvent;
   start: LocalDateTime;
 }
@@ -54,7 +54,7 @@ export function planRangeCopy(
   schedule: Schedule,
   { fromDate, toDate, targetDate, repeatCount }: RangeCopyRequest,
 ): RangeCopyPlan {
-  const dayCount = getDayDifference(fromDate, toDate) + 1;
+  const dayCount = countRangeDays({ fromDate, toDate });
   if (dayCount > MAX_COPY_RANGE_DAYS) return createRejectedPlan('rangeTooLong');
   if (!(repeatCount >= 1 && repeatCount <= MAX_COPY_COUNT))
     return createRejectedPlan('invalidRepeatCount');

@@ -1,5 +1,6 @@
 import { findRecord } from '@/domain/planner/plannerData';
 import { isUnstoredOccurrence } from '@/domain/weekly/occurrences';
+import { addSkippedDates } from '@/domain/weekly/ruleDates';
 import type { CalendarEvent, Template } from '@/types/event.types';
 import type { ChangeSet, PlannerData } from '@/types/planner.types';
 
@@ -9,8 +10,7 @@ function skipOccurrence(
 ): ChangeSet {
   const rule = findRecord(plannerData.weeklyRules, weeklyRuleId);
   if (!rule || !occurrenceDate) return {};
-  const skippedDates = [...new Set([...rule.skippedDates, occurrenceDate])].sort();
-  return { weeklyRules: { put: [{ ...rule, skippedDates }] } };
+  return { weeklyRules: { put: [addSkippedDates(rule, [occurrenceDate])] } };
 }
 
 /** Stores `event`. An unstored occurrence gets an id of its own, and its rule skips that date. */

@@ -4,6 +4,17 @@ import type { LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent, SharedFields, Template } from '@/types/event.types';
 import { getDatePart, joinDateTime } from '@/utils/localTime';
 
+export const DEFAULT_START_TIME = '09:00';
+
+export const DEFAULT_SHARED_FIELDS: SharedFields = {
+  color: EVENT_COLORS.blue,
+  durationMin: 60,
+  clientIds: [],
+  locationId: null,
+  comment: null,
+  reminderLeadMin: null,
+};
+
 export function pickSharedFields(source: SharedFields): SharedFields {
   const { color, durationMin, clientIds, locationId, comment, reminderLeadMin } = source;
   return { color, durationMin, clientIds, locationId, comment, reminderLeadMin };
@@ -14,15 +25,10 @@ export function createEvent(
   fields: Pick<CalendarEvent, 'id' | 'start'> & Partial<CalendarEvent>,
 ): CalendarEvent {
   return {
+    ...DEFAULT_SHARED_FIELDS,
     title: '',
     templateId: null,
-    durationMin: 60,
     allDay: false,
-    color: EVENT_COLORS.blue,
-    clientIds: [],
-    locationId: null,
-    comment: null,
-    reminderLeadMin: null,
     voiceNoteUri: null,
     voiceNoteSec: null,
     weeklyRuleId: null,

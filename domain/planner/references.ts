@@ -7,6 +7,9 @@ import {
   type RecordMap,
 } from '@/types/planner.types';
 
+import { listChangedCollections } from './changeSet';
+import { mapCollections } from './plannerData';
+
 /** The nullable fields through which a record references another, and the collection of each. */
 const REFERENCE_FIELDS = [
   { field: 'templateId', collection: 'templates' },
@@ -15,7 +18,7 @@ const REFERENCE_FIELDS = [
   { field: 'clientId', collection: 'clients' },
 ] as const;
 
-export type ReferencedCollection = (typeof REFERENCE_FIELDS)[number]['collection'];
+type ReferencedCollection = (typeof REFERENCE_FIELDS)[number]['collection'];
 type ReferenceFields = Partial<
   Record<(typeof REFERENCE_FIELDS)[number]['field'], string | null>
 > & { id: string; clientIds?: string[] };
@@ -40,6 +43,20 @@ export function detachReferences<Value extends ReferenceFields>(
     result = { ...result, clientIds: record.clientIds.filter((id) => !isMissing('clients', id)) };
   }
   return result;
+}
+
+/** Detaches the records that `changeSet` puts from any that neither it nor `plannerData` has. */
+export function detachMissingReferences(plannerData: PlannerData, changeSet: ChangeSet): ChangeSet {
+  const putIds = mapCollections((name) => new Set(changeSet[name]?.put?.map(({ id }) => id)));
+  const isMissing = (collection: ReferencedCollection, id: string): boolean =>
+    !plannerData[collection].has(id) && !putIds[collection].has(id);
+
+  const collectionEntries = listChangedCollections(changeSet).map((name) => {
+    const records: readonly PlannerRecord[] = changeSet[name]?.put ?? [];
+    const put = records.map((record) => detachReferences(record, isMissing));
+    return [name, { ...changeSet[name], put }];
+  });
+  return { ...changeSet, ...Object.fromEntries(collectionEntries) };
 }
 
 /** Removes a record, and detaches it from every record that references it. */

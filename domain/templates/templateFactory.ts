@@ -1,7 +1,10 @@
+import minBy from 'lodash/minBy';
+
 import { MAX_TEMPLATE_DURATION_MIN, MAX_TEXT_LENGTH } from '@/constants/limits';
 import { EVENT_COLORS } from '@/constants/palette';
-import { pickSharedFields } from '@/domain/events/eventFactory';
-import type { CalendarEvent, Template } from '@/types/event.types';
+import { DEFAULT_SHARED_FIELDS, pickSharedFields } from '@/domain/events/eventFactory';
+import type { CalendarEvent, SharedFields, Template } from '@/types/event.types';
+import type { RecordMap } from '@/types/planner.types';
 import { getTimePart } from '@/utils/localTime';
 import { truncateText } from '@/utils/text';
 
@@ -12,6 +15,25 @@ export const STARTER_TEMPLATES: readonly Partial<Template>[] = [
   { name: 'Study', icon: 'menu-book', color: EVENT_COLORS.violet, durationMin: 120 },
 ];
 
+/** Consecutive entries differ in hue. */
+const SUGGESTED_COLORS = [
+  EVENT_COLORS.blue,
+  EVENT_COLORS.green,
+  EVENT_COLORS.orange,
+  EVENT_COLORS.violet,
+  EVENT_COLORS.pink,
+  EVENT_COLORS.cyan,
+  EVENT_COLORS.red,
+  EVENT_COLORS.lime,
+];
+
+/** Returns the first suggested color that the fewest of `templates` have. */
+export function suggestTemplateColor(templates: RecordMap<Template>): string {
+  const countUses = (color: string): number =>
+    templates.count((template) => template.color === color);
+  return minBy(SUGGESTED_COLORS, countUses) ?? DEFAULT_SHARED_FIELDS.color;
+}
+
 /** Returns a template of one hour, with `fields` replacing the defaults. */
 export function createTemplate(
   id: string,
@@ -19,20 +41,31 @@ export function createTemplate(
   fields: Partial<Template> = {},
 ): Template {
   return {
+    ...DEFAULT_SHARED_FIELDS,
     id,
     name: '',
     icon: 'event',
-    color: EVENT_COLORS.blue,
-    durationMin: 60,
     defaultStart: null,
-    clientIds: [],
-    locationId: null,
-    comment: null,
-    reminderLeadMin: null,
     pinned: false,
     createdAt: createdAt.toISOString(),
     lastUsedAt: null,
     ...fields,
+  };
+}
+
+/** Returns the values that `template` gives to an event or a rule. Its empty ones erase nothing. */
+export function mergeTemplateFields(
+  values: SharedFields & Pick<CalendarEvent, 'allDay'>,
+  template: Template,
+): SharedFields & Pick<CalendarEvent, 'title'> {
+  return {
+    title: template.name,
+    color: template.color,
+    durationMin: values.allDay ? values.durationMin : template.durationMin,
+    clientIds: template.clientIds.length > 0 ? template.clientIds : values.clientIds,
+    locationId: template.locationId ?? values.locationId,
+    reminderLeadMin: template.reminderLeadMin ?? values.reminderLeadMin,
+    comment: values.comment || template.comment,
   };
 }
 

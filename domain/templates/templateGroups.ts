@@ -3,7 +3,7 @@ import { compareStrings, sortByName } from '@/utils/text';
 
 const MAX_RECENT_COUNT = 4;
 
-export interface TemplateGroups {
+interface TemplateGroups {
   pinned: Template[];
   recent: Template[];
   remaining: Template[];

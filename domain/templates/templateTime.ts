@@ -1,9 +1,8 @@
+import { DEFAULT_START_TIME } from '@/domain/events/eventFactory';
 import type { LocalTime } from '@/types/date.types';
 import type { Template } from '@/types/event.types';
 import type { PlannerData } from '@/types/planner.types';
 import { getTimePart } from '@/utils/localTime';
-
-const FALLBACK_TIME = '09:00';
 
 /** Returns the template's default start, or else the start time of its latest event, or else 09:00. */
 export function getTemplateTime(template: Template, events: PlannerData['events']): LocalTime {
@@ -15,5 +14,5 @@ export function getTemplateTime(template: Template, events: PlannerData['events'
         : start,
     '',
   );
-  return latestStart ? getTimePart(latestStart) : FALLBACK_TIME;
+  return latestStart ? getTimePart(latestStart) : DEFAULT_START_TIME;
 }

@@ -8,27 +8,25 @@ import type { Schedule } from '@/domain/events/eventQueries';
 import { compareEvents } from '@/domain/events/eventTime';
 import { expandWeeklyRule } from '@/domain/weekly/expandWeeklyRule';
 import { addSkippedDates } from '@/domain/weekly/ruleDates';
-import type { DateRange, LocalDate } from '@/types/date.types';
-import type { CalendarEvent, WeeklyRule } from '@/types/event.types';
+import {
+  listRestorableDates,
+  restoreOccurrences,
+  type RuleOccurrenceDates,
+} from '@/domain/weekly/skippedOccurrences';
+import type { DateRange } from '@/types/date.types';
+import type { CalendarEvent } from '@/types/event.types';
 import { localDateSchema } from '@/types/field.schemas';
-import type { ChangeSet } from '@/types/planner.types';
-import { getDayDifference, listDates } from '@/utils/localDate';
-import { joinDateTime, MINUTES_PER_DAY } from '@/utils/localTime';
+import type { ChangeSet, PlannerData } from '@/types/planner.types';
+import { addDays, countRangeDays, listDates } from '@/utils/localDate';
+import { getDatePart, joinDateTime, MINUTES_PER_DAY } from '@/utils/localTime';
 
-export interface RuleOccurrenceDates {
-  rule: WeeklyRule;
-  dates: LocalDate[];
-}
+const TIME_OFF_TITLE = 'Time off';
 
 export interface TimeOffPreview {
   /** The rules that occur in the range, ordered by their first occurrence in it. */
   affectedRules: RuleOccurrenceDates[];
   /** The stored events that touch the range, edited occurrences included. Time off keeps them. */
   storedEvents: CalendarEvent[];
-}
-
-export function countRangeDays({ fromDate, toDate }: DateRange): number {
-  return getDayDifference(fromDate, toDate) + 1;
 }
 
 export const timeOffRangeSchema = z
@@ -64,7 +62,7 @@ export function takeTimeOff(
   const { affectedRules, storedEvents } = previewTimeOff(schedule, range);
   const timeOffEvent = createEvent({
     id: eventId,
-    title: 'Time off',
+    title: TIME_OFF_TITLE,
     start: joinDateTime(range.fromDate, '00:00'),
     durationMin: countRangeDays(range) * MINUTES_PER_DAY,
     allDay: true,
@@ -84,4 +82,28 @@ export function takeTimeOff(
         .map(({ rule, dates }) => addSkippedDates(rule, dates)),
     },
   };
+}
+
+/** A time off event has no marker in its record, so one with a changed title is an ordinary event. */
+export function isTimeOffEvent({ title, allDay, weeklyRuleId }: CalendarEvent): boolean {
+  return allDay && title === TIME_OFF_TITLE && weeklyRuleId === null;
+}
+
+/** Returns the skipped occurrences on the dates of `timeOffEvent` that can be restored. */
+export function listTimeOffSkips(
+  plannerData: PlannerData,
+  timeOffEvent: CalendarEvent,
+): RuleOccurrenceDates[] {
+  const fromDate = getDatePart(timeOffEvent.start);
+  const toDate = addDays(fromDate, timeOffEvent.durationMin / MINUTES_PER_DAY - 1);
+  return [...plannerData.weeklyRules.values()]
+    .map((rule) => ({ rule, dates: listRestorableDates(plannerData, rule, { fromDate, toDate }) }))
+    .filter(({ dates }) => dates.length > 0);
+}
+
+export function deleteTimeOff(
+  timeOffEvent: CalendarEvent,
+  restoredOccurrences: readonly RuleOccurrenceDates[],
+): ChangeSet {
+  return { ...restoreOccurrences(restoredOccurrences), events: { remove: [timeOffEvent.id] } };
 }

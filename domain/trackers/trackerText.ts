@@ -7,7 +7,7 @@ import { formatCount, joinDetails } from '@/utils/text';
 import { getDueDate, type TrackerCycle } from './trackerDates';
 import { listCompletionDates } from './trackerHistory';
 
-export function formatInterval(intervalDays: number): string {
+export function formatDayInterval(intervalDays: number): string {
   return intervalDays === 1 ? 'Every day' : `Every ${intervalDays} days`;
 }
 
@@ -28,6 +28,6 @@ export function formatHistorySummary(tracker: Tracker): string {
   const averageDays = Math.round(getDayDifference(earliestDate, latestDate) / (dates.length - 1));
   return joinDetails(
     `Done ${formatCount(dates.length, 'time')}`,
-    `${formatInterval(averageDays).toLowerCase()} on average`,
+    `${formatDayInterval(averageDays).toLowerCase()} on average`,
   );
 }

@@ -1,26 +1,16 @@
 import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
-import xor from 'lodash/xor';
 
 import { findRecord } from '@/domain/planner/plannerData';
 import type { LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent, WeeklyRule } from '@/types/event.types';
 import type { ChangeSet, PlannerData } from '@/types/planner.types';
-import { getTimePart } from '@/utils/localTime';
 
-import { getOccurrenceDate, linkOccurrence } from './editedOccurrences';
+import { getOccurrenceDate, isSameAppointment, linkOccurrence } from './editedOccurrences';
 import { getOccurrence } from './occurrences';
 import { addSkippedDates, isPatternDate } from './ruleDates';
 import { anchorRule, pickSeriesFields } from './ruleFactory';
-
-function isSameAppointment(event: CalendarEvent, rule: WeeklyRule): boolean {
-  return (
-    event.title === rule.title &&
-    getTimePart(event.start) === rule.time &&
-    xor(event.clientIds, rule.clientIds).length === 0
-  );
-}
 
 /** True when the rule's occurrence on the same date holds everything that `event` does. */
 function isRedundant(event: CalendarEvent, rule: WeeklyRule): boolean {

@@ -1,16 +1,32 @@
+import xor from 'lodash/xor';
+
 import type { LocalDate } from '@/types/date.types';
 import type { CalendarEvent, WeeklyRule } from '@/types/event.types';
 import type { PlannerData } from '@/types/planner.types';
-import { getDatePart } from '@/utils/localTime';
+import { getDatePart, getTimePart } from '@/utils/localTime';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 import { isPatternDate } from './ruleDates';
 
 /** Scans every event, because an edited occurrence can have been moved to any date. */
-export function listEditedOccurrences(plannerData: PlannerData, ruleId: string): CalendarEvent[] {
-  return plannerData.events
+const groupEventsByRule = memoizeByIdentity((events: PlannerData['events']) =>
+  events
     .valueSeq()
-    .filter((event) => event.weeklyRuleId === ruleId)
-    .toArray();
+    .filter((event) => event.weeklyRuleId !== null)
+    .groupBy((event) => event.weeklyRuleId),
+);
+
+export function listEditedOccurrences(plannerData: PlannerData, ruleId: string): CalendarEvent[] {
+  return groupEventsByRule(plannerData.events).get(ruleId)?.toArray() ?? [];
+}
+
+/** True when `event` has the title, the time and the clients of `rule`. */
+export function isSameAppointment(event: CalendarEvent, rule: WeeklyRule): boolean {
+  return (
+    event.title === rule.title &&
+    getTimePart(event.start) === rule.time &&
+    xor(event.clientIds, rule.clientIds).length === 0
+  );
 }
 
 /** Returns the date that an event has in its series, which a move does not change. */

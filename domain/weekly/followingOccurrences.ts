@@ -18,7 +18,7 @@ import { splitRule } from './splitRule';
 import { canShiftWeekday, shiftRule, type WeekdayShift } from './weekdayShift';
 
 /** An occurrence of `rule` before (`event`) and after (`editedEvent`) the user's edit. */
-export interface OccurrenceEdit {
+interface OccurrenceEdit {
   rule: WeeklyRule;
   event: CalendarEvent;
   editedEvent: CalendarEvent;

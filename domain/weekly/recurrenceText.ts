@@ -17,14 +17,14 @@ function formatWeekdays({ weekdays, weekStart }: WeeklyRule): string {
   return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
 }
 
-export function formatInterval(intervalWeeks: number): string {
+export function formatWeekInterval(intervalWeeks: number): string {
   return intervalWeeks === 1 ? 'Every week' : `Every ${intervalWeeks} weeks`;
 }
 
 /** Returns, for example, "Every Monday and Wednesday" or "Every 2 weeks on Sun, Tue and Thu". */
 export function formatRecurrence(rule: WeeklyRule): string {
   if (rule.intervalWeeks > 1)
-    return `${formatInterval(rule.intervalWeeks)} on ${formatWeekdays(rule)}`;
+    return `${formatWeekInterval(rule.intervalWeeks)} on ${formatWeekdays(rule)}`;
   if (new Set(rule.weekdays).size === 7) return 'Every day';
   if (xor(rule.weekdays, WORKING_WEEKDAYS).length === 0) return 'Every weekday';
   return `Every ${formatWeekdays(rule)}`;

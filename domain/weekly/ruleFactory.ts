@@ -1,13 +1,14 @@
-import { EVENT_COLORS } from '@/constants/palette';
-import { pickSharedFields } from '@/domain/events/eventFactory';
+import {
+  DEFAULT_SHARED_FIELDS,
+  DEFAULT_START_TIME,
+  pickSharedFields,
+} from '@/domain/events/eventFactory';
 import type { LocalDate, LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent, SharedFields, WeeklyRule } from '@/types/event.types';
 import { addDays, getWeekday } from '@/utils/localDate';
 import { getDatePart, getTimePart } from '@/utils/localTime';
 
 import { findNextPatternDate, getFirstUnstartedDate, getLaterDate } from './ruleDates';
-
-export const DEFAULT_RULE_TIME = '09:00';
 
 /** The values that a rule gives to each of its occurrences. */
 export type SeriesFields = SharedFields &
@@ -23,22 +24,17 @@ export function createWeeklyRule(
   fields: Pick<WeeklyRule, 'id' | 'startDate' | 'weekStart'> & Partial<WeeklyRule>,
 ): WeeklyRule {
   return {
+    ...DEFAULT_SHARED_FIELDS,
     title: '',
     templateId: null,
     weekdays: [],
-    time: DEFAULT_RULE_TIME,
-    durationMin: 60,
+    time: DEFAULT_START_TIME,
     allDay: false,
     intervalWeeks: 1,
     endDate: null,
     paused: false,
     pausedFromDate: null,
     skippedDates: [],
-    color: EVENT_COLORS.blue,
-    clientIds: [],
-    locationId: null,
-    comment: null,
-    reminderLeadMin: null,
     importUid: null,
     ...fields,
   };

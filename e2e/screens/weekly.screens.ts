@@ -86,3 +86,29 @@ defineScreen('time-off-invalid', 'data=sample', async (page) => {
   await openTimeOff(page);
   await pickDate(page, /^To,/, '2029-03-08');
 });
+
+async function takeVisibleWeekOff(page) {
+  await tapControl(page, 'switch', 'Copy mode');
+  await tapButton(page, 'Time off');
+  await tapButton(page, 'Take time off');
+}
+
+defineScreen('time-off-delete', 'data=sample', async (page) => {
+  await takeVisibleWeekOff(page);
+  await tapButton(page, /^Time off, /);
+  await tapButton(page, 'Delete');
+});
+
+defineScreen('weekly-skipped-dates', 'data=sample', async (page) => {
+  await openTimeOff(page);
+  await tapButton(page, 'Take time off');
+  await tapButton(page, /^Yoga, Every/);
+  await tapButton(page, /^Skipped dates/);
+});
+
+defineScreen('weekly-template-scope', 'data=sample', async (page) => {
+  await openMenuSection(page, 'Templates');
+  await tapButton(page, /^Maths/);
+  await tapControl(page, 'radio', 'Red');
+  await tapButton(page, 'Save template');
+});

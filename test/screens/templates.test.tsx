@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
+import { EVENT_COLORS } from '@/constants/palette';
 import { createEventFixture, createTemplateFixture } from '@/dev/data/recordFixtures';
 import { pressSlot } from '@/test/support/calendar';
 import {
@@ -121,6 +122,15 @@ describe('the template list', () => {
     await openMenuSection('Templates');
 
     expect(screen.getByText('Create your first template')).toBeOnTheScreen();
+  });
+
+  it('preselects an unused color for a new template', async () => {
+    await renderApp({ records: { templates: [{ ...gym, color: EVENT_COLORS.blue }] } });
+    await openMenuSection('Templates');
+
+    await pressButton('New template');
+
+    expect(screen.getByRole('radio', { name: 'Green' })).toBeChecked();
   });
 
   it('saves the icon, the start time, the comment and the pin', async () => {

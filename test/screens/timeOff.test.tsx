@@ -7,6 +7,7 @@ import {
   pickDateTime,
   pressButton,
   pressCheckbox,
+  pressRadio,
 } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -35,6 +36,15 @@ describe('time off from Weekly events', () => {
     await pickDateTime(services, /^To,/, '2027-03-22');
 
     expect(screen.getByText('8 days · skips 3 events')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['From', '2027-04-05', 'To, Sun 11 Apr 2027'],
+    ['To', '2027-03-07', 'From, Mon 1 Mar 2027'],
+  ])('keeps its length when %s moves past the other end', async (title, date, expectedLabel) => {
+    await pickDateTime(services, new RegExp(`^${title},`), date);
+
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
   });
 
   it('skips only the checked rules', async () => {
@@ -69,6 +79,16 @@ describe('time off from Weekly events', () => {
 });
 
 describe('time off from the copy bar', () => {
+  it('starts with the week of the focused date in month view', async () => {
+    await renderApp({ records });
+    await pressRadio('Month');
+
+    await toggleCopyMode();
+    await pressButton('Time off');
+
+    expect(screen.getByText('7 days · skips 2 events')).toBeOnTheScreen();
+  });
+
   it('leaves copy mode', async () => {
     await renderApp({ records });
 
@@ -77,5 +97,54 @@ describe('time off from the copy bar', () => {
     await pressButton('Take time off');
 
     expect(screen.getByRole('switch', { name: 'Copy mode' })).not.toBeChecked();
+  });
+});
+
+describe('deleting time off', () => {
+  async function deleteMondayOff(skippedDates) {
+    const { repository } = await renderApp({
+      records: {
+        weeklyRules: [createWeeklyRuleFixture({ skippedDates })],
+        events: [
+          createEventFixture({
+            title: 'Time off',
+            allDay: true,
+            start: '2027-03-08T00:00',
+            durationMin: 1440,
+          }),
+        ],
+      },
+    });
+    await pressButton(/^Time off/);
+    await pressButton('Delete');
+    return repository;
+  }
+
+  it.each([
+    ['Delete and restore events', ['2027-03-15']],
+    ['Only delete the time off', ['2027-03-08', '2027-03-15']],
+  ])('with "%s" leaves %j skipped', async (optionLabel, expectedDates) => {
+    const repository = await deleteMondayOff(['2027-03-08', '2027-03-15']);
+
+    await pressButton(optionLabel);
+
+    expect(repository.records).toMatchObject({
+      events: [],
+      weeklyRules: [{ skippedDates: expectedDates }],
+    });
+  });
+
+  it('writes nothing when the question is dismissed', async () => {
+    const repository = await deleteMondayOff(['2027-03-08']);
+
+    await pressButton('Close');
+
+    expect(repository.writeCount).toBe(0);
+  });
+
+  it('does not ask when no occurrence is skipped', async () => {
+    const repository = await deleteMondayOff([]);
+
+    expect(repository.records.events).toEqual([]);
   });
 });

@@ -147,7 +147,21 @@ describe("the template editor's weekly option", () => {
     await typeText('Name', 'Swimming');
     await pressButton('Save template');
 
+    await pressButton(/^Only the template/);
+
     expect(repository.records.weeklyRules).toEqual([rule]);
+  });
+
+  it('applies a new name and new days from now on with "Weekly events too"', async () => {
+    await openTemplate([rule]);
+    await typeText('Name', 'Swim');
+    await pressCheckbox('Friday');
+    await pressButton('Save template');
+
+    await pressButton(/^Weekly events too/);
+    await pressButton('Back');
+
+    expect(listWeekBlocks()).toEqual(['Gym, Mon 8 Mar', 'Swim, Thu 11 Mar', 'Swim, Fri 12 Mar']);
   });
 
   it('lists a rule that the weekdays alone do not describe', async () => {

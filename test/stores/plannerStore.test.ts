@@ -1,4 +1,4 @@
-import { createTodoFixture } from '@/dev/data/recordFixtures';
+import { createEventFixture, createTodoFixture } from '@/dev/data/recordFixtures';
 import { createStores } from '@/stores/createStores';
 import { createFakeServices } from '@/test/fakes/createFakeServices';
 
@@ -9,6 +9,7 @@ async function loadStores() {
   await actions.loadPlanner();
   return {
     repository: services.repository,
+    commitChanges: actions.commitChanges,
     addTodo: (text, undoMessage?) =>
       actions.commitChanges({ todos: { put: [createTodoFixture({ text })] } }, undoMessage),
     listTodoTexts: () => [...actions.getPlannerData().todos.values()].map((todo) => todo.text),
@@ -63,6 +64,14 @@ it('writes no invalid record', async () => {
   await addTodo('');
 
   expect(repository.writeCount).toBe(0);
+});
+
+it('stores no reference to a missing record', async () => {
+  const { commitChanges, repository } = await loadStores();
+
+  await commitChanges({ events: { put: [createEventFixture({ locationId: 'missing' })] } });
+
+  expect(repository.records.events).toMatchObject([{ locationId: null }]);
 });
 
 describe('after a failed write', () => {

@@ -4,7 +4,7 @@ import {
   createEventFixture,
   createTemplateFixture,
 } from '@/dev/data/recordFixtures';
-import { deleteReferencedRecord } from '@/domain/planner/references';
+import { deleteReferencedRecord, detachMissingReferences } from '@/domain/planner/references';
 import { createTestPlanner } from '@/test/support/createTestPlanner';
 
 const event = createEventFixture({ templateId: 'gym', clientIds: ['maya', 'omar'] });
@@ -28,4 +28,13 @@ it('detaches a deleted client from every collection in one change set', () => {
     events: { put: [{ clientIds: ['omar'] }] },
     birthdays: { put: [{ clientId: null }] },
   });
+});
+
+it('keeps a reference to a record of the same change set', () => {
+  const changeSet = {
+    clients: { put: [createClientFixture({ id: 'iris' })] },
+    events: { put: [createEventFixture({ clientIds: ['iris', 'maya'] })] },
+  };
+
+  expect(detachMissingReferences(planner, changeSet)).toEqual(changeSet);
 });

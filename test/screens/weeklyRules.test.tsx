@@ -19,7 +19,7 @@ async function openWeeklyRules(...ruleFieldsList) {
   const services = await renderApp({
     records: {
       weeklyRules: ruleFieldsList.map(createWeeklyRuleFixture),
-      templates: [createTemplateFixture({ id: 'gym', durationMin: 90 })],
+      templates: [createTemplateFixture({ id: 'gym', durationMin: 90, defaultStart: '17:00' })],
     },
   });
   await openMenuSection('Weekly events');
@@ -117,6 +117,13 @@ describe('the editor of a new weekly event', () => {
     ]);
   });
 
+  it("takes the template's default start", async () => {
+    await pressButton('Template, None');
+    await pressRadio('Gym');
+
+    expect(screen.getByLabelText('Start time, 17:00')).toBeOnTheScreen();
+  });
+
   it('previews the first date', async () => {
     await pressCheckbox('Monday');
 
@@ -163,6 +170,43 @@ describe('the editor of a stored weekly event', () => {
       { allDay: false, endDate: '2027-03-10' },
       { allDay: true, startDate: '2027-03-11' },
     ]);
+  });
+
+  it('keeps its time when a template is chosen', async () => {
+    await openWeeklyRules({});
+    await pressButton(/^Yoga/);
+
+    await pressButton('Template, None');
+    await pressRadio('Gym');
+
+    expect(screen.getByLabelText('Start time, 9:00')).toBeOnTheScreen();
+  });
+
+  it('keeps a restored date when the rule is then saved', async () => {
+    const { repository } = await openWeeklyRules({
+      startDate: '2027-03-15',
+      skippedDates: ['2027-03-22', '2027-03-29'],
+    });
+    await pressButton(/^Yoga/);
+    await pressButton('Skipped dates, 2');
+    await pressButton('Restore Mon 22 Mar 2027');
+    await pressButton('Close');
+
+    await typeText('Title', 'Pilates');
+    await pressButton('Save weekly event');
+
+    expect(repository.records.weeklyRules).toMatchObject([
+      { title: 'Pilates', skippedDates: ['2027-03-29'] },
+    ]);
+  });
+
+  it('withdraws the undo of the previous change', async () => {
+    await openWeeklyRules({});
+    await pressButton('Pause Yoga');
+
+    await pressButton(/^Yoga, /);
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 
   it('does not pause a rule again that was resumed while it was open', async () => {
