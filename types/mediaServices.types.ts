@@ -3,7 +3,7 @@ import type { Permission } from './device.types';
 
 export type MediaExtension = 'jpg' | 'm4a';
 
-export interface MediaFileInfo {
+interface MediaFileInfo {
   mediaUri: string;
   byteCount: number;
   modifiedAt: Date;

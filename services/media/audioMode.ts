@@ -1,4 +1,5 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 /** iOS resets every omitted field of the mode to its default, so each call sets them all. */
 export function setAudioUsage(usage: 'recording' | 'playback'): Promise<void> {
@@ -7,4 +8,12 @@ export function setAudioUsage(usage: 'recording' | 'playback'): Promise<void> {
     playsInSilentMode: true,
     interruptionMode: 'doNotMix',
   });
+}
+
+/**
+ * Lets other apps resume their audio, which the iOS recorder leaves interrupted.
+ * On Android, the same call would disable all later playback.
+ */
+export async function deactivateAudioSession(): Promise<void> {
+  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
 }

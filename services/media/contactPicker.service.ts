@@ -12,7 +12,7 @@ import { MIN_YEAR } from '@/constants/limits';
 import { createExpoPermission } from '@/services/core/expoPermission';
 import type { ContactBirthday, ContactPicker } from '@/types/mediaServices.types';
 
-import { encodePhoto } from './photoEncoder';
+import { encodePhoto, encodeTemporaryPhoto } from './photoEncoder';
 
 const CONTACT_FIELDS = [
   ContactField.FULL_NAME,
@@ -26,6 +26,11 @@ const CONTACT_FIELDS = [
 /** Apple's address book stores an unknown year as 1604. */
 function toContactBirthday({ day, month, year }: ContactDate): ContactBirthday {
   return { day, month, year: year && year >= MIN_YEAR ? year : null };
+}
+
+/** iOS writes the photo to the cache directory; Android returns the address book's own URI. */
+function encodeContactPhoto(imageUrl: string): Promise<Uint8Array> {
+  return Platform.OS === 'ios' ? encodeTemporaryPhoto(imageUrl) : encodePhoto(imageUrl);
 }
 
 export const contactPicker: ContactPicker = {
@@ -43,7 +48,8 @@ export const contactPicker: ContactPicker = {
       id: contact.id,
       name: fullName || company || '',
       phones: compact(phones.map((phone) => phone.number)),
-      photoBytes: image ? await encodePhoto(image) : null,
+      // An unreadable photo must not prevent the import of the other fields.
+      photoBytes: image ? await encodeContactPhoto(image).catch(() => null) : null,
       birthday: birthday ? toContactBirthday(birthday) : null,
     };
   },

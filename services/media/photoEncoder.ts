@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { MAX_PHOTO_SIZE, PHOTO_JPEG_QUALITY } from '@/constants/photo';
@@ -20,4 +21,9 @@ export async function encodePhoto(imageUrl: string): Promise<Uint8Array> {
   // A camera bitmap takes tens of megabytes, which otherwise wait for garbage collection.
   for (const sharedObject of [context, sourceImage, resizedImage]) sharedObject.release();
   return consumeTemporaryFile(uri);
+}
+
+/** Encodes a cache file that a native module wrote, and deletes the file. */
+export function encodeTemporaryPhoto(fileUrl: string): Promise<Uint8Array> {
+  return encodePhoto(fileUrl).finally(() => new File(fileUrl).delete());
 }

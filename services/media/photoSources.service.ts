@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -6,7 +5,7 @@ import { createExpoPermission } from '@/services/core/expoPermission';
 import type { Permission } from '@/types/device.types';
 import type { PhotoSource } from '@/types/mediaServices.types';
 
-import { encodePhoto } from './photoEncoder';
+import { encodeTemporaryPhoto } from './photoEncoder';
 
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
   mediaTypes: ['images'],
@@ -26,7 +25,7 @@ async function encodePickedPhoto({
   const pickedUrl = assets?.[0]?.uri;
   if (!pickedUrl) return null;
   // The picker returns its own copy in the cache directory, never the user's original.
-  return encodePhoto(pickedUrl).finally(() => new File(pickedUrl).delete());
+  return encodeTemporaryPhoto(pickedUrl);
 }
 
 export const camera: PhotoSource = {

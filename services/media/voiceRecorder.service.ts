@@ -15,7 +15,7 @@ import { MAX_VOICE_NOTE_SEC } from '@/constants/limits';
 import { createExpoPermission } from '@/services/core/expoPermission';
 import type { Recording, RecordingProgress, VoiceRecorder } from '@/types/mediaServices.types';
 
-import { setAudioUsage } from './audioMode';
+import { deactivateAudioSession, setAudioUsage } from './audioMode';
 import { consumeTemporaryFile } from './temporaryFile';
 
 /** Mono AAC on both platforms: 1.2 MB for 5 minutes. */
@@ -28,12 +28,22 @@ const RECORDING_OPTIONS: RecordingOptions = {
 /** The input level, in dBFS, that is reported as 0. */
 const SILENCE_LEVEL_DB = -50;
 const KEEP_AWAKE_TAG = 'voiceRecording';
+/** iOS resumes an interrupted recording without its duration limit. */
+const RECORDING_TIMEOUT_MS = (MAX_VOICE_NOTE_SEC + 1) * 1000;
+
+function releaseRecorder(recorder: AudioRecorder): void {
+  recorder.release();
+  // A failure of either call must not discard the audio.
+  deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
+  deactivateAudioSession().catch(noop);
+}
 
 function trackRecording(recorder: AudioRecorder, onEnd: () => void): Recording {
   let endStatus: RecordingStatus | undefined;
   /** Set once the native recorder stops, which resets its own duration to 0. */
   let finalDurationSec: number | undefined;
 
+  const timeout = setTimeout(onEnd, RECORDING_TIMEOUT_MS);
   const subscription = recorder.addListener('recordingStatusUpdate', (status) => {
     if (!status.isFinished) return;
     endStatus = status;
@@ -51,6 +61,7 @@ function trackRecording(recorder: AudioRecorder, onEnd: () => void): Recording {
   }
 
   async function stopRecording(): ReturnType<Recording['stopRecording']> {
+    clearTimeout(timeout);
     subscription.remove();
     try {
       finalDurationSec = getProgress().elapsedSec;
@@ -62,9 +73,7 @@ function trackRecording(recorder: AudioRecorder, onEnd: () => void): Recording {
         durationSec: Math.round(finalDurationSec),
       };
     } finally {
-      recorder.release();
-      // A failure to restore the auto-lock must not discard the audio.
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
+      releaseRecorder(recorder);
     }
   }
 
@@ -83,7 +92,7 @@ export const voiceRecorder: VoiceRecorder = {
       // The screen's auto-lock would move the app to the background, which ends the recording.
       await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
     } catch (error) {
-      recorder.release();
+      releaseRecorder(recorder);
       throw error;
     }
     return trackRecording(recorder, onEnd);

@@ -1,32 +1,16 @@
 import { File, Paths } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
 import { encodePhoto } from '@/services/media/photoEncoder';
 import { camera, gallery } from '@/services/media/photoSources.service';
+import { JPEG_BYTES, mockImage } from '@/test/support/mockImage';
 
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ...jest.requireActual('expo-image-manipulator'),
   ImageManipulator: { manipulate: jest.fn() },
 }));
-
-const JPEG_BYTES = new Uint8Array([0xff, 0xd8, 0xff]);
-
-function mockImage(width, height) {
-  const outputFile = new File(Paths.cache, 'output.jpg');
-  outputFile.write(JPEG_BYTES);
-  const image = {
-    width,
-    height,
-    saveAsync: jest.fn(async () => ({ uri: outputFile.uri })),
-    release: jest.fn(),
-  };
-  const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
-  ImageManipulator.manipulate.mockReturnValue(context);
-  return { context, image, outputFile };
-}
 
 describe.each([
   {

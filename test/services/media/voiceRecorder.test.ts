@@ -1,6 +1,12 @@
-import { AudioModule, requestRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
+import {
+  AudioModule,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+} from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { voiceRecorder } from '@/services/media/voiceRecorder.service';
 
@@ -10,6 +16,7 @@ jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: jest.fn(),
   requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
 }));
 
 jest.mock('expo-keep-awake', () => ({
@@ -51,6 +58,7 @@ describe('voiceRecorder', () => {
   let nativeRecorder;
 
   beforeEach(() => {
+    jest.useFakeTimers();
     jest.clearAllMocks();
     nativeRecorder = createNativeRecorder();
     AudioModule.AudioRecorder.mockImplementation(() => nativeRecorder);
@@ -92,6 +100,13 @@ describe('voiceRecorder', () => {
     expect(deactivateKeepAwake).toHaveBeenCalledWith('voiceRecording');
   });
 
+  it('deactivates the audio session on stop, only on iOS', async () => {
+    const recording = await voiceRecorder.startRecording(onEnd);
+    await recording.stopRecording();
+
+    expect(setIsAudioActiveAsync.mock.calls).toEqual({ ios: [[false]], android: [] }[Platform.OS]);
+  });
+
   it('reports the elapsed time and the input level', async () => {
     const recording = await voiceRecorder.startRecording(onEnd);
 
@@ -116,6 +131,13 @@ describe('voiceRecorder', () => {
     await voiceRecorder.startRecording(onEnd);
 
     nativeRecorder.emitFinish();
+
+    expect(onEnd).toHaveBeenCalledTimes(1);
+  });
+
+  it('calls onEnd when the native recorder runs past the limit', async () => {
+    await voiceRecorder.startRecording(onEnd);
+    jest.advanceTimersByTime(301_000);
 
     expect(onEnd).toHaveBeenCalledTimes(1);
   });
