@@ -22,6 +22,9 @@ export type RootStackParamList = {
     templateId?: string;
     draft?: Partial<Template>;
     firstEventStart?: LocalDateTime;
+    firstEventClientId?: string;
+    /** Makes the saved template the source of copy mode. */
+    copySource?: { clientId: string | null };
   };
   WeeklyRules: undefined;
   WeeklyRuleEditor: { ruleId?: string; draft?: Partial<WeeklyRule>; sourceEventId?: string };

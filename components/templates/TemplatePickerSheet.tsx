@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { getNextSlotTime } from '@/domain/calendar/slots';
+import { findRecord } from '@/domain/planner/plannerData';
 import { useNow } from '@/hooks/useClock';
-import { useSetting } from '@/hooks/usePlanner';
+import { usePlannerData, useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import { useTemplatePlanning } from '@/hooks/useTemplatePlanning';
 import type { CalendarSlot } from '@/types/calendar.types';
-import type { Client } from '@/types/client.types';
 import type { Template } from '@/types/event.types';
 import { formatDate, formatTime } from '@/utils/dateFormat';
 import { getTimePart, joinDateTime } from '@/utils/localTime';
@@ -24,7 +24,8 @@ export function TemplatePickerSheet({ date, time }: CalendarSlot): ReactElement 
   const navigation = useNavigation();
   const { closeSheet } = useSheet();
   const planTemplate = useTemplatePlanning();
-  const [client, setClient] = useState<Client>();
+  const [clientId, setClientId] = useState<string>();
+  const client = usePlannerData(({ clients }) => findRecord(clients, clientId));
   const clock = useSetting('clock');
   const nextSlotTime = getNextSlotTime(getTimePart(useNow()));
 
@@ -38,14 +39,17 @@ export function TemplatePickerSheet({ date, time }: CalendarSlot): ReactElement 
 
   function openEventEditor(): void {
     navigation.navigate('EventEditor', {
-      draft: { start: joinDateTime(date, time ?? nextSlotTime) },
+      draft: {
+        start: joinDateTime(date, time ?? nextSlotTime),
+        ...(client && { clientIds: [client.id], locationId: client.locationId }),
+      },
     });
   }
 
   function openTemplateEditor(): void {
     navigation.navigate(
       'TemplateEditor',
-      time ? { firstEventStart: joinDateTime(date, time) } : {},
+      time ? { firstEventStart: joinDateTime(date, time), firstEventClientId: clientId } : {},
     );
   }
 
@@ -54,7 +58,7 @@ export function TemplatePickerSheet({ date, time }: CalendarSlot): ReactElement 
       title="Add event"
       subtitle={joinDetails(formatDate(date, 'weekdayDayMonth'), time && formatTime(time, clock))}
     >
-      <RecentClientRow value={client} onChange={setClient} />
+      <RecentClientRow slot={{ date, time }} selectedId={clientId} onChange={setClientId} />
       <TemplateGrid onSelect={(template) => closeSheet(() => addEvent(template))} />
       <View className="flex-row flex-wrap gap-2">
         <Button

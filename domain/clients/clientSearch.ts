@@ -5,7 +5,7 @@ import { createSearchMatcher, normalizeSearchText, sortByName } from '@/utils/te
 
 import { removePhoneFormatting } from './phoneNumber';
 
-const getSortedClients = memoizeByIdentity((clients: RecordMap<Client>) =>
+export const getSortedClients = memoizeByIdentity((clients: RecordMap<Client>) =>
   sortByName(clients.values()),
 );
 

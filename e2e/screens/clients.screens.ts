@@ -77,6 +77,12 @@ defineScreen('client-picker-crowded', 'data=crowded', async (page) => {
   await tapControl(page, 'checkbox', /^Iris/);
 });
 
+defineScreen('client-picker-booking', 'data=sample', async (page) => {
+  await tapButton(page, 'Add event');
+  await tapButton(page, 'Find or add a client');
+  await tapControl(page, 'radio', /^Tess Moor/);
+  await expect(page.getByTestId('sheet-backdrop')).toHaveCount(1);
+});
 defineScreen('client-picker-search', 'data=sample', async (page) => {
   await openClientPicker(page);
   await fillField(page, 'Search or add a client', 'Ma');
