@@ -25,6 +25,8 @@ export function ClientDetailScreen({
   }, [client, isFocused, navigation]);
 
   if (!client) return null;
+
+  const statement = <ClientStatement client={client} initialMonth={statementMonth} />;
   return (
     <ScrollScreen
       // Opening another client from an event's detail changes the params of this same screen.
@@ -42,9 +44,10 @@ export function ClientDetailScreen({
     >
       <ClientHeader client={client} />
       <ClientActions client={client} />
+      {statementMonth !== undefined && statement}
       {client.note !== null && <ClientNote note={client.note} />}
-      <UpcomingEvents clientId={clientId} />
-      <ClientStatement client={client} initialMonth={statementMonth} />
+      <UpcomingEvents client={client} />
+      {statementMonth === undefined && statement}
     </ScrollScreen>
   );
 }

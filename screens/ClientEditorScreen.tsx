@@ -55,6 +55,7 @@ export function ClientEditorScreen({ route }: RootScreenProps<'ClientEditor'>): 
         name="name"
         label="Name"
         placeholder="Full name"
+        autoFocus={!client}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { ClientTotalRow } from '@/components/overview/ClientTotalRow';
 import { OverviewTotals } from '@/components/overview/OverviewTotals';
+import { PreviousMonthNotice } from '@/components/overview/PreviousMonthNotice';
 import { TemplateHoursChart } from '@/components/overview/TemplateHoursChart';
 import { MonthStepper } from '@/components/statements/MonthStepper';
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +16,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { MENU_SECTIONS } from '@/constants/menuSections';
 import { getMonthOverview } from '@/domain/statements/monthOverview';
-import { isAmountDue } from '@/domain/statements/payments';
+import { shiftMonth } from '@/domain/statements/months';
 import { useCalendarNavigation } from '@/hooks/useCalendarNavigation';
 import { useNow, useToday } from '@/hooks/useClock';
 import { usePlannerData } from '@/hooks/usePlanner';
@@ -27,14 +28,15 @@ export function OverviewScreen(): ReactElement {
   const now = useNow();
   const today = useToday();
   const plannerData = usePlannerData((data) => data);
-  const [month, setMonth] = useState(getLocalMonth(today));
+  const currentMonth = getLocalMonth(today);
+  const previousMonth = shiftMonth(currentMonth, -1);
+  const [month, setMonth] = useState(currentMonth);
   const overview = getMonthOverview(plannerData, month, now);
-  const { templateHours, statements } = overview;
+  const { templateHours, statements, unpaidCount } = overview;
   const isEmpty = templateHours.length === 0 && statements.length === 0;
-  const unpaidCount = statements.filter(({ balance }) => isAmountDue(balance)).length;
 
   function openMonthInCalendar(): void {
-    openCalendar(month === getLocalMonth(today) ? today : getMonthRange(month).fromDate);
+    openCalendar(month === currentMonth ? today : getMonthRange(month).fromDate);
   }
 
   const header = (
@@ -44,6 +46,12 @@ export function OverviewScreen(): ReactElement {
         <Card>
           <MonthStepper month={month} onChange={setMonth} />
         </Card>
+        {month === currentMonth && (
+          <PreviousMonthNotice
+            overview={getMonthOverview(plannerData, previousMonth, now)}
+            onPress={() => setMonth(previousMonth)}
+          />
+        )}
         {isEmpty ? (
           <EmptyState
             icon={MENU_SECTIONS.overview.icon}

@@ -19,7 +19,7 @@ import {
 } from '@/domain/statements/rates';
 import { formatRate } from '@/domain/statements/rateText';
 import { useInitialPlannerData } from '@/hooks/useInitialPlannerData';
-import { usePlannerActions, useSetting } from '@/hooks/usePlanner';
+import { usePlannerActions } from '@/hooks/usePlanner';
 import { useToast } from '@/hooks/useToast';
 import type { Client } from '@/types/client.types';
 import type { RootScreenProps } from '@/types/navigation.types';
@@ -33,14 +33,14 @@ function getClient({ clients }: PlannerData, clientId: string): Client {
 
 export function RateEditorScreen({ route }: RootScreenProps<'RateEditor'>): ReactElement {
   const { clientId, fromDate } = route.params;
-  const { commitChanges } = usePlannerActions();
+  const { commitChanges, getPlannerData } = usePlannerActions();
   const { confirmAction } = useDialogs();
   const { showToast } = useToast();
-  const defaultCurrency = useSetting('currency');
+
   const client = useInitialPlannerData((plannerData) => getClient(plannerData, clientId));
   const isNewRate = client.rates.every((rate) => rate.fromDate !== fromDate);
   const form = useRecordForm(createRateFormSchema(client, fromDate), () =>
-    createRateFormValues(client, fromDate, defaultCurrency),
+    createRateFormValues(getPlannerData(), client, fromDate),
   );
 
   function handleSave(values: RateFormValues): Promise<boolean> {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ScheduleRow } from '@/components/agenda/ScheduleRow';
+import { useClientBooking } from '@/components/copy/useClientBooking';
 import { EventDetailSheet } from '@/components/events/EventDetailSheet';
 import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
@@ -13,6 +14,7 @@ import { formatEventSchedule } from '@/domain/events/eventTime';
 import { useToday } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
+import type { Client } from '@/types/client.types';
 import type { CalendarEvent } from '@/types/event.types';
 import { formatDate } from '@/utils/dateFormat';
 import { getDatePart } from '@/utils/localTime';
@@ -44,12 +46,13 @@ function UpcomingEventRow({ event }: UpcomingEventRowProps): ReactElement {
 }
 
 interface UpcomingEventsProps {
-  clientId: string;
+  client: Client;
 }
 
-export function UpcomingEvents({ clientId }: UpcomingEventsProps): ReactElement {
+export function UpcomingEvents({ client }: UpcomingEventsProps): ReactElement {
+  const bookClient = useClientBooking();
   const [visibleCount, setVisibleCount] = useState(INITIAL_EVENT_COUNT);
-  const events = useUpcomingEvents(clientId, visibleCount + 1);
+  const events = useUpcomingEvents(client.id, visibleCount + 1);
 
   return (
     <Section title="Upcoming">
@@ -70,8 +73,9 @@ export function UpcomingEvents({ clientId }: UpcomingEventsProps): ReactElement 
         <CardGroup>
           <Row
             title="Nothing planned"
-            subtitle="Tap Book to plan a visit."
+            subtitle="Book a visit"
             leading={<IconTile icon="event" color={EVENT_COLORS.slate} />}
+            onPress={() => bookClient(client)}
           />
         </CardGroup>
       )}

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { ClientAvatar } from '@/components/clients/ClientAvatar';
 import { AmountRow } from '@/components/statements/AmountRow';
 import { PAYMENT_BADGES } from '@/components/statements/paymentBadges';
-import { Card } from '@/components/ui/Card';
+import { usePaymentActions } from '@/components/statements/usePaymentActions';
+import { useShareStatementAction } from '@/components/statements/useShareStatementAction';
+import { SwipeCard } from '@/components/ui/SwipeCard';
 import type { Statement } from '@/domain/statements/statement';
 import { formatVisitSummary } from '@/domain/statements/statementText';
 
@@ -14,20 +16,29 @@ interface ClientTotalRowProps {
 
 export function ClientTotalRow({ statement }: ClientTotalRowProps): ReactElement {
   const navigation = useNavigation();
+  const shareAction = useShareStatementAction(statement);
+  const paymentActions = usePaymentActions(statement);
   const { client, month, balance } = statement;
 
   return (
-    <Card className="px-3.5">
-      <AmountRow
-        title={client.name}
-        subtitle={formatVisitSummary(statement)}
-        amount={balance && balance.total}
-        badge={balance && PAYMENT_BADGES[balance.status]}
-        leading={<ClientAvatar client={client} size={38} />}
-        onPress={() =>
-          navigation.navigate('ClientDetail', { clientId: client.id, statementMonth: month })
-        }
-      />
-    </Card>
+    <SwipeCard
+      recordId={`${client.id}/${month}`}
+      title={client.name}
+      actions={[shareAction, ...paymentActions]}
+    >
+      {(triggerProps) => (
+        <AmountRow
+          {...triggerProps}
+          title={client.name}
+          subtitle={formatVisitSummary(statement)}
+          amount={balance && balance.total}
+          badge={balance && PAYMENT_BADGES[balance.status]}
+          leading={<ClientAvatar client={client} size={38} />}
+          onPress={() =>
+            navigation.navigate('ClientDetail', { clientId: client.id, statementMonth: month })
+          }
+        />
+      )}
+    </SwipeCard>
   );
 }

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import type { ActionTriggerProps } from '@/components/ui/SwipeCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatMoney, type Money } from '@/domain/statements/money';
 
 const LINE_CLASS_NAME = 'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5';
 
-interface AmountRowProps {
+interface AmountRowProps extends ActionTriggerProps {
   title: string;
   subtitle: string;
   amount: Money | null;
@@ -27,13 +28,13 @@ export function AmountRow({
   badge,
   leading,
   className,
-  onPress,
+  ...touchableProps
 }: AmountRowProps): ReactElement {
   const amountText = amount && formatMoney(amount);
   return (
     <Touchable
       label={[title, subtitle, amountText, badge?.label].filter(Boolean).join(', ')}
-      onPress={onPress}
+      {...touchableProps}
       className={clsx('flex-row items-center gap-3 py-3', className)}
     >
       {leading}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState } from 'react-hook-form';
 
 import { DateRow } from '@/components/forms/DateTimeRows';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -27,6 +27,7 @@ interface RateFieldsProps {
 export function RateFields({ isNewRate }: RateFieldsProps): ReactElement {
   const { openSheet } = useSheet();
   const { control } = useFormContext<RateFormValues>();
+  const { defaultValues } = useFormState({ control });
   const { field: unit } = useController({ control, name: 'unit' });
   const { field: fromDate, fieldState } = useController({ control, name: 'fromDate' });
   const { field: currency } = useController({
@@ -47,7 +48,7 @@ export function RateFields({ isNewRate }: RateFieldsProps): ReactElement {
         name="amountText"
         label="Amount"
         inputMode="decimal"
-        autoFocus={isNewRate}
+        autoFocus={!defaultValues?.amountText}
       />
       <SegmentedControl
         label="Charged"

@@ -1,7 +1,8 @@
 import type { ActionItem } from '@/components/ui/ActionTile';
 import { saveEvent } from '@/domain/events/eventChanges';
+import { formatEventTitle } from '@/domain/events/eventTitle';
 import { useServices } from '@/hooks/useAppContext';
-import { usePlannerActions } from '@/hooks/usePlanner';
+import { usePlannerActions, usePlannerData } from '@/hooks/usePlanner';
 import type { CalendarEvent } from '@/types/event.types';
 
 const STATUS_ACTIONS = [
@@ -14,6 +15,7 @@ const STATUS_ACTIONS = [
 export function useVisitStatusActions(event: CalendarEvent): ActionItem[] {
   const { createId } = useServices();
   const { commitChanges, getPlannerData } = usePlannerActions();
+  const title = usePlannerData(({ clients }) => formatEventTitle(event, clients));
   const hasClients = event.clientIds.length > 0;
 
   return STATUS_ACTIONS.filter(
@@ -24,7 +26,7 @@ export function useVisitStatusActions(event: CalendarEvent): ActionItem[] {
     onPress: () =>
       commitChanges(
         saveEvent(getPlannerData(), { ...event, status }, createId),
-        `${event.title} marked as ${statusText}`,
+        `${title} marked as ${statusText}`,
       ),
   }));
 }

@@ -27,6 +27,7 @@ export interface MonthOverview {
   templateHours: TemplateHours[];
   /** Those with an amount due first, then by client name. */
   statements: Statement[];
+  unpaidCount: number;
   /** Both lists hold one amount per currency. */
   chargedTotals: Money[];
   dueTotals: Money[];
@@ -71,6 +72,7 @@ export function getMonthOverview(
   return {
     templateHours: listTemplateHours(plannerData.templates, events, now),
     statements,
+    unpaidCount: statements.filter(({ balance }) => isAmountDue(balance)).length,
     chargedTotals: sumByCurrency(balances.map(({ total }) => total)),
     dueTotals: sumByCurrency(balances.map(({ due }) => due)),
   };

@@ -1,11 +1,13 @@
+import minBy from 'lodash/minBy';
 import { z } from 'zod';
 
 import { type Client, type ClientRate, clientRateSchema } from '@/types/client.types';
 import type { LocalDate } from '@/types/date.types';
+import type { PlannerData } from '@/types/planner.types';
 
 import { formatPlainAmount } from './money';
 import { parseAmount } from './parseAmount';
-import { findRate, findRatesError, omitRate } from './rates';
+import { findCommonRate, findRate, findRatesError, omitRate } from './rates';
 
 const rateFieldsSchema = clientRateSchema
   .omit({ amountMinorUnits: true })
@@ -13,17 +15,25 @@ const rateFieldsSchema = clientRateSchema
 
 export type RateFormValues = z.infer<typeof rateFieldsSchema>;
 
-/** A new rate keeps the unit and the currency of the rate that it follows. */
+/**
+ * A rate that follows another keeps its unit and currency, and starts without an amount.
+ * A first rate starts as the most common one in the default currency.
+ */
 export function createRateFormValues(
+  { clients, settings }: PlannerData,
   client: Client,
   fromDate: LocalDate,
-  defaultCurrency: string,
 ): RateFormValues {
-  const rate = findRate(client.rates, fromDate);
+  const currentRate = findRate(client.rates, fromDate);
+  const isPriceChange = currentRate !== undefined && currentRate.fromDate !== fromDate;
+  const rate =
+    currentRate ??
+    minBy(client.rates, 'fromDate') ??
+    findCommonRate(clients.values(), settings.currency);
   return {
     fromDate,
-    amountText: rate?.fromDate === fromDate ? formatPlainAmount(rate) : '',
-    currency: rate?.currency ?? defaultCurrency,
+    amountText: rate && !isPriceChange ? formatPlainAmount(rate) : '',
+    currency: rate?.currency ?? settings.currency,
     unit: rate?.unit ?? 'hour',
   };
 }

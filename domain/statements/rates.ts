@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 
@@ -16,6 +17,18 @@ export function findRate(rates: readonly ClientRate[], date: LocalDate): ClientR
   );
 }
 
+/** Returns the latest rate in `currency` that the largest number of `clients` share. */
+export function findCommonRate(
+  clients: Iterable<Client>,
+  currency: string,
+): ClientRate | undefined {
+  const latestRates = [...clients]
+    .flatMap(({ rates }) => maxBy(rates, 'fromDate') ?? [])
+    .filter((rate) => rate.currency === currency);
+  const ratesByPrice = groupBy(latestRates, (rate) => `${rate.amountMinorUnits}/${rate.unit}`);
+  return maxBy(Object.values(ratesByPrice), 'length')?.[0];
+}
+
 export function findMonthCurrency(
   rates: readonly ClientRate[],
   month: LocalMonth,
@@ -23,13 +36,14 @@ export function findMonthCurrency(
   return findRate(rates, getMonthRange(month).toDate)?.currency;
 }
 
-/** A first rate covers all of `statementMonth`. A later one starts today, or on the next free date. */
+/** Returns the start of `statementMonth` while it has no rate; otherwise today, or the next free date. */
 export function suggestRateDate(
   rates: readonly ClientRate[],
   statementMonth: LocalMonth,
   today: LocalDate,
 ): LocalDate {
-  if (rates.length === 0) return getMonthRange(statementMonth).fromDate;
+  const { fromDate, toDate } = getMonthRange(statementMonth);
+  if (!findRate(rates, toDate)) return fromDate;
   const usedDates = new Set(rates.map((rate) => rate.fromDate));
   let date = today;
   while (usedDates.has(date)) date = addDays(date, 1);

@@ -176,6 +176,13 @@ describe('the client detail', () => {
     expect(screen.getByText(/^Ring the top bell/).props.numberOfLines).toBeUndefined();
   });
 
+  it('starts a booking from the empty list of upcoming events', async () => {
+    await openDetail(/^Chloé Marsh/);
+    await pressButton('Nothing planned, Book a visit');
+
+    expect(screen.getByRole('heading', { name: 'Book Chloé Marsh' })).toBeOnTheScreen();
+  });
+
   it('disables the actions that lack a phone or a location', async () => {
     await openDetail(/^Chloé Marsh/);
 

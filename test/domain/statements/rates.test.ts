@@ -45,7 +45,8 @@ describe('findRatesError', () => {
 it.each([
   ['a first rate', [], '2027-02-01'],
   ['a later rate', [januaryRate], '2027-03-10'],
-  ['a rate after one that starts today', [marchRate], '2027-03-11'],
+  ['a rate for a month before the first rate', [marchRate], '2027-02-01'],
+  ['a rate after one that starts today', [januaryRate, marchRate], '2027-03-11'],
 ])('suggests a start date for %s', (_name, rates, expectedDate) => {
   expect(suggestRateDate(rates, '2027-02', '2027-03-10')).toBe(expectedDate);
 });

@@ -1,4 +1,5 @@
 import { useDialogs } from '@/components/sheets/useDialogs';
+import type { ActionItem } from '@/components/ui/ActionTile';
 import { formatMonth } from '@/domain/statements/months';
 import type { Statement } from '@/domain/statements/statement';
 import { formatStatementCsv, getStatementFileName } from '@/domain/statements/statementCsv';
@@ -8,8 +9,8 @@ import { useSetting } from '@/hooks/usePlanner';
 import { useToast } from '@/hooks/useToast';
 import { joinDetails } from '@/utils/text';
 
-/** Returns a function that asks for a format and opens the system share sheet. */
-export function useStatementSharing(): (statement: Statement) => void {
+/** Asks for a format, then opens the system share sheet. */
+export function useShareStatementAction(statement: Statement): ActionItem {
   const { fileSharing } = useServices();
   const { showActions } = useDialogs();
   const { showToast } = useToast();
@@ -19,17 +20,17 @@ export function useStatementSharing(): (statement: Statement) => void {
     showToast({ message: "Couldn't share the statement", tone: 'error' });
   }
 
-  function shareText(statement: Statement): void {
+  function shareText(): void {
     fileSharing.shareText(formatStatementText(statement, clock)).catch(reportFailure);
   }
 
-  function shareCsv(statement: Statement): void {
+  function shareCsv(): void {
     const fileName = getStatementFileName(statement);
     const text = formatStatementCsv(statement);
     fileSharing.shareTextFile({ fileName, mimeType: 'text/csv', text }).catch(reportFailure);
   }
 
-  return (statement) =>
+  function chooseFormat(): void {
     showActions({
       title: 'Share statement',
       subtitle: joinDetails(statement.client.name, formatMonth(statement.month)),
@@ -38,14 +39,17 @@ export function useStatementSharing(): (statement: Statement) => void {
           label: 'As text',
           subtitle: 'For a message or an email',
           icon: 'notes',
-          onPress: () => shareText(statement),
+          onPress: shareText,
         },
         {
           label: 'As a CSV file',
           subtitle: 'For a spreadsheet',
           icon: 'grid-on',
-          onPress: () => shareCsv(statement),
+          onPress: shareCsv,
         },
       ],
     });
+  }
+
+  return { label: 'Share', icon: 'ios-share', onPress: chooseFormat };
 }
