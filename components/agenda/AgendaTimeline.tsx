@@ -63,7 +63,10 @@ export function AgendaTimeline({
   }
 
   const todayTitle = remainingDay?.isAfterNextEvent ? 'Later today' : 'Today';
-  const emptyDayTitle = startDate === null ? 'Nothing left today' : 'Nothing on this day';
+  const emptyTodayTitle = remainingDay?.isAfterNextEvent
+    ? 'Nothing else today'
+    : 'Nothing left today';
+  const emptyDayTitle = startDate === null ? emptyTodayTitle : 'Nothing on this day';
   const header = (
     <View className="pt-1">
       {remainingDay?.nextEvent && <NextEventCard event={remainingDay.nextEvent} />}

@@ -12,7 +12,7 @@ const GUTTER_WIDTHS = { regular: 44, wide: 70 };
 const STACKED_FONT_SCALE = 1.3;
 
 /** Two lines of text, such as a start and an end time, or an icon. */
-export type ScheduleGutter = { primary: string; secondary?: string } | { icon: IconName };
+type ScheduleGutter = { primary: string; secondary?: string } | { icon: IconName };
 
 interface ScheduleRowProps {
   gutter: ScheduleGutter;

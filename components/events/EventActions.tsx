@@ -9,10 +9,13 @@ import { useVisitStatusActions } from '@/components/statements/useVisitStatusAct
 import { type ActionItem, ActionTile } from '@/components/ui/ActionTile';
 import { useWeeklyActions } from '@/components/weekly/useWeeklyActions';
 import { createEventCopy } from '@/domain/events/eventFactory';
+import { formatEventSchedule } from '@/domain/events/eventTime';
+import { formatEventTitle } from '@/domain/events/eventTitle';
 import { canSaveAsTemplate, createTemplateDraft } from '@/domain/templates/templateFactory';
 import { useServices } from '@/hooks/useAppContext';
 import { useModeActions } from '@/hooks/useCalendar';
 import { useCalendarNavigation } from '@/hooks/useCalendarNavigation';
+import { usePlannerData, useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import type { CalendarEvent } from '@/types/event.types';
 import { getDatePart } from '@/utils/localTime';
@@ -32,6 +35,8 @@ export function EventActions({ event }: EventActionsProps): ReactElement {
   const { showActions } = useDialogs();
   const { startCopyMode, startMoveMode } = useModeActions();
   const { removeEvent } = useEventChanges();
+  const clock = useSetting('clock');
+  const title = usePlannerData(({ clients }) => formatEventTitle(event, clients));
   const weeklyActions = useWeeklyActions(event);
   const visitStatusActions = useVisitStatusActions(event);
   const shareAction = useShareEventAction(event);
@@ -57,6 +62,7 @@ export function EventActions({ event }: EventActionsProps): ReactElement {
   function showMoreActions(): void {
     const actions: (ActionItem | null | false)[] = [
       { label: 'Move to…', icon: 'open-with', onPress: moveEvent },
+      ...visitStatusActions,
       ...weeklyActions,
       canSaveAsTemplate(event) && {
         label: 'Save as template',
@@ -64,10 +70,10 @@ export function EventActions({ event }: EventActionsProps): ReactElement {
         onPress: saveAsTemplate,
       },
       shareAction,
-      ...visitStatusActions,
     ];
     showActions({
-      title: event.title,
+      title,
+      subtitle: formatEventSchedule(event, clock),
       actions: compact(actions).map((action) => ({
         ...action,
         onPress: () => closeSheet(action.onPress),

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { STATUS_LABELS } from '@/components/calendar/eventLabels';
 import { EventClientRow } from '@/components/clients/EventClientRow';
 import { useDirections } from '@/components/locations/useDirections';
 import { Sheet } from '@/components/sheets/Sheet';
@@ -24,6 +23,11 @@ import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
 
 import { EventActions } from './EventActions';
+
+const STATUS_NOTICES = {
+  cancelled: { icon: 'event-busy', message: "Cancelled, so it isn't charged" },
+  noShow: { icon: 'person-off', message: 'No-show, charged as usual' },
+} as const;
 
 interface EventDetailSheetProps {
   eventId: string;
@@ -51,7 +55,7 @@ export function EventDetailSheet({ eventId }: EventDetailSheetProps): ReactEleme
   }
 
   const { clientIds, comment, reminderLeadMin, status, voiceNoteUri } = event;
-  const statusLabel = STATUS_LABELS[status];
+
   const hasDetails =
     clientIds.length > 0 ||
     location !== undefined ||
@@ -82,7 +86,7 @@ export function EventDetailSheet({ eventId }: EventDetailSheetProps): ReactEleme
         />
       }
     >
-      {statusLabel && <Notice tone="warning" icon="event-busy" message={statusLabel} />}
+      {status !== 'scheduled' && <Notice tone="warning" {...STATUS_NOTICES[status]} />}
       {hasDetails && (
         <CardGroup>
           {clientIds.map((clientId) => (
@@ -103,7 +107,7 @@ export function EventDetailSheet({ eventId }: EventDetailSheetProps): ReactEleme
             <Row
               icon="notifications-none"
               title="Reminder"
-              value={formatReminderLead(reminderLeadMin, event.allDay)}
+              value={formatReminderLead(reminderLeadMin, event.allDay, clock)}
             />
           )}
           {comment !== null && (

@@ -10,6 +10,7 @@ import {
 } from '@/domain/reminders/reminderLead';
 import { useServices } from '@/hooks/useAppContext';
 import { usePermission } from '@/hooks/usePermission';
+import { useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import { MINUTES_PER_DAY } from '@/utils/localTime';
 
@@ -30,10 +31,11 @@ export function ReminderField({ value, isAllDay, onChange }: ReminderFieldProps)
   const { isDenied, requestAccess } = usePermission(useServices().notifications.permission);
   const { showActions } = useDialogs();
   const { openSheet } = useSheet();
+  const clock = useSetting('clock');
   const selectedLeadMin = value === null ? null : getEffectiveLead(value, isAllDay);
 
   function formatLead(leadMin: number | null): string {
-    return leadMin === null ? 'None' : formatReminderLead(leadMin, isAllDay);
+    return leadMin === null ? 'None' : formatReminderLead(leadMin, isAllDay, clock);
   }
 
   function selectLead(leadMin: number | null): void {

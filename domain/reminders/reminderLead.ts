@@ -1,4 +1,4 @@
-import type { LocalDateTime } from '@/types/date.types';
+import type { ClockFormat, LocalDateTime } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
 import { formatDuration, formatTime } from '@/utils/dateFormat';
 import { addMinutes, getDatePart, joinDateTime, MINUTES_PER_DAY } from '@/utils/localTime';
@@ -23,9 +23,13 @@ export function getEventFireTime(
 }
 
 /** Returns, for example, "15 min before", or "1 day before at 9:00" for an all-day event. */
-export function formatReminderLead(reminderLeadMin: number, isAllDay: boolean): string {
+export function formatReminderLead(
+  reminderLeadMin: number,
+  isAllDay: boolean,
+  clock: ClockFormat,
+): string {
   const leadMin = getEffectiveLead(reminderLeadMin, isAllDay);
-  const timeSuffix = isAllDay ? ` at ${formatTime(DAY_REMINDER_TIME, '24')}` : '';
+  const timeSuffix = isAllDay ? ` at ${formatTime(DAY_REMINDER_TIME, clock)}` : '';
   if (leadMin === 0) return isAllDay ? `On the day${timeSuffix}` : 'At the start';
   const leadText =
     leadMin % MINUTES_PER_WEEK === 0

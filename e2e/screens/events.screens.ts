@@ -5,6 +5,9 @@ defineScreen('event-detail', 'data=sample', (page) => tapButton(page, /^Maya Lin
 
 defineScreen('event-detail-long', 'data=crowded', (page) => tapButton(page, /^Advanced.*Wed/));
 
+defineScreen('event-detail-cancelled', 'data=crowded', (page) =>
+  tapButton(page, /^Leo Marsh.*Cancelled/),
+);
 defineScreen('event-more-actions', 'data=sample', async (page) => {
   await tapButton(page, /^Maya Lind · Maths, Mon/);
   await tapButton(page, 'More');

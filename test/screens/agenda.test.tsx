@@ -76,6 +76,12 @@ describe('the next-event card', () => {
     expect(phoneLinks[method]).toHaveBeenCalledWith('+15550142');
   });
 
+  it('is followed by "Nothing else today" when it shows the last event of today', async () => {
+    await renderAgenda({ ...records, events: [maths] });
+
+    expect(screen.getByText('Nothing else today')).toBeOnTheScreen();
+  });
+
   it('has no actions without a location or a phone', async () => {
     await renderAgenda({ events: [createEventFixture({ start: '2027-03-10T10:00' })] });
 

@@ -10,7 +10,11 @@ it.each([
   [15, true, 'On the day at 9:00'],
   [900, true, '1 day before at 9:00'],
 ])('formats a lead of %i minutes, allDay %s, as "%s"', (leadMin, isAllDay, expectedText) => {
-  expect(formatReminderLead(leadMin, isAllDay)).toBe(expectedText);
+  expect(formatReminderLead(leadMin, isAllDay, '24')).toBe(expectedText);
+});
+
+it('formats the time of an all-day reminder on the 12-hour clock', () => {
+  expect(formatReminderLead(0, true, '12')).toBe('On the day at 9:00 AM');
 });
 
 it('keeps the wall-clock time for a lead of one day across a DST change', () => {
