@@ -18,8 +18,8 @@ export const savedLocationSchema = z
     lng: coordinatesSchema.shape.lng.nullable(),
     address: noteSchema,
     placeId: z.string().nullable(),
-    /** Absent unless the location was created in the editor. */
-    createdAt: instantSchema.optional(),
+    /** Null for a location from an iCalendar file. */
+    createdAt: instantSchema.nullable(),
   })
   .refine(({ lat, lng }) => (lat === null) === (lng === null), {
     path: ['lat'],

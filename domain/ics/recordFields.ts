@@ -25,7 +25,7 @@ function registerLocation(
   const knownLocation = locationsByKey.get(key);
   const id = knownLocation?.id ?? createId();
   if (!knownLocation || (knownLocation.lat === null && location.lat !== null)) {
-    locationsByKey.set(key, { ...location, id, placeId: null });
+    locationsByKey.set(key, { ...location, id, placeId: null, createdAt: null });
   }
   return id;
 }
