@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import appConfig from '@/app.json';
 import { AppLogo } from '@/components/app/AppLogo';
-import { type Explanation, ExplanationList } from '@/components/backup/ExplanationList';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { AppText } from '@/components/ui/AppText';
 import { CardGroup } from '@/components/ui/Card';
+import { type Explanation, ExplanationList } from '@/components/ui/ExplanationList';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { EVENT_COLORS } from '@/constants/palette';

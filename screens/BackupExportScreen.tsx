@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { ExportOptions } from '@/components/backup/ExportOptions';
 import { ExportResult } from '@/components/backup/ExportResult';
-import { ProgressCard } from '@/components/backup/ProgressCard';
 import { useBackupExport } from '@/components/backup/useBackupExport';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 
 export function BackupExportScreen(): ReactElement {
   const navigation = useNavigation();

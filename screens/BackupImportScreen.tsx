@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { type Explanation, ExplanationList } from '@/components/backup/ExplanationList';
 import { ReplacementScreen } from '@/components/backup/ReplacementScreen';
 import { useReplacementFlow } from '@/components/backup/useReplacementFlow';
 import { Button } from '@/components/ui/Button';
+import { type Explanation, ExplanationList } from '@/components/ui/ExplanationList';
 import { Section } from '@/components/ui/Section';
 import { EVENT_COLORS } from '@/constants/palette';
 

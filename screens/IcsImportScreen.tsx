@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { type Explanation, ExplanationList } from '@/components/backup/ExplanationList';
-import { ProgressCard } from '@/components/backup/ProgressCard';
 import { ImportReview } from '@/components/ics/ImportReview';
 import { formatPreviewHeadline } from '@/components/ics/importText';
 import { useIcsFile } from '@/components/ics/useIcsFile';
 import { ScrollScreen } from '@/components/layout/ScrollScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { type Explanation, ExplanationList } from '@/components/ui/ExplanationList';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 import { Section } from '@/components/ui/Section';
 import { EVENT_COLORS } from '@/constants/palette';
 

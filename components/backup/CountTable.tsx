@@ -8,7 +8,7 @@ import type { SectionCounts } from '@/domain/backup/backupStatus';
 import { SECTION_LABELS } from '@/domain/backup/backupText';
 
 const SECTIONS = Object.keys(SECTION_LABELS) as BackupSection[];
-/** The columns have a fixed width, so their text scales less than the row labels. */
+/** Several columns align by a fixed width, so their text scales less than the row labels. */
 const MAX_COLUMN_FONT_SCALE = 1.15;
 const countFormat = new Intl.NumberFormat('en-US');
 
@@ -22,6 +22,11 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
   const sections = SECTIONS.filter(
     (section) => section === 'events' || columns.some(({ counts }) => counts[section] > 0),
   );
+
+  const cellProps =
+    columns.length > 1
+      ? { className: 'w-19 text-right', maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE }
+      : { className: 'pl-3' };
 
   function renderRow(section: BackupSection): ReactElement {
     const label = SECTION_LABELS[section].plural;
@@ -42,8 +47,7 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
             key={column.title}
             variant={column === columns.at(-1) ? 'rowTitle' : 'body'}
             tone={column === columns.at(-1) ? 'foreground' : 'foregroundMuted'}
-            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-            className="w-19 text-right"
+            {...cellProps}
           >
             {countFormat.format(column.counts[section])}
           </AppText>
@@ -57,13 +61,7 @@ export function CountTable({ columns }: CountTableProps): ReactElement {
       {columns.length > 1 && (
         <View aria-hidden className="flex-row justify-end py-2.5">
           {columns.map(({ title }) => (
-            <AppText
-              key={title}
-              variant="chip"
-              tone="foregroundMuted"
-              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
-              className="w-19 text-right"
-            >
+            <AppText key={title} variant="chip" tone="foregroundMuted" {...cellProps}>
               {title}
             </AppText>
           ))}

@@ -78,7 +78,7 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
   return (
     <Screen>
       <ScrollView contentContainerClassName="grow justify-center">
-        <View className="gap-5 p-4" style={{ marginBottom: insets.bottom }}>
+        <View className="gap-5 p-4">
           {stepName !== 'choosing' && <ScreenTitle title="Recover your planner" />}
           <ReplacementContent flow={flow}>
             <View className="-my-5">
@@ -104,9 +104,11 @@ export function RecoveryScreen({ cause }: RecoveryScreenProps): ReactElement {
               )}
             </View>
           </ReplacementContent>
-          <ReplacementButtons flow={flow} />
         </View>
       </ScrollView>
+      <View className="px-4 pt-2 pb-3" style={{ marginBottom: insets.bottom }}>
+        <ReplacementButtons flow={flow} />
+      </View>
     </Screen>
   );
 }

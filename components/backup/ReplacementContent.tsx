@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { ProgressCard } from '@/components/ui/ProgressCard';
 import { EVENT_COLORS } from '@/constants/palette';
 import { countRecords } from '@/domain/backup/backupStatus';
 import { formatCount } from '@/utils/text';
 
-import { ProgressCard } from './ProgressCard';
 import { ReplacementReview } from './ReplacementReview';
 import { SOURCE_TEXT } from './replacementText';
 import type { ReplacementFlow } from './useReplacementFlow';

@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useAppContext';
 
 import { listSnapshots } from './operations/snapshotStorage';
 
-export interface SnapshotListing {
+interface SnapshotListing {
   status: 'loading' | 'failed' | 'loaded';
   snapshots: Snapshot[];
 }

@@ -10,6 +10,7 @@ export interface EntryReference {
 
 export type BackupProblem =
   | { type: 'emptyFile' | 'foreignFile' | 'newerFormat' | 'truncatedFile' | 'malformedJson' }
+  | { type: 'calendarFile' | 'zipArchive' | 'utf16Text' }
   | { type: 'fileTooLarge' | 'tooManyRecords' | 'entryTooLarge' | 'mediaFileTooLarge' }
   | { type: 'insufficientSpace'; missingByteCount: number }
   | { type: 'missingSection'; section: EntryReference['section'] }

@@ -16,6 +16,12 @@ import { createEntryReference, validateEntry, validateRecord } from './entryVali
 const KNOWN_KEYS = [...Object.keys(backupHeaderSchema.shape), ...BACKUP_SECTIONS];
 /** An exported file names its format within this many bytes. */
 const SIGNATURE_BYTES = 64;
+/** The first bytes of the files that people choose by mistake. */
+const FOREIGN_SIGNATURES = [
+  { prefix: 'BEGIN:VCALENDAR', type: 'calendarFile' },
+  { prefix: 'PK\x03\x04', type: 'zipArchive' },
+  { prefix: '\xff\xfe', type: 'utf16Text' },
+] as const;
 
 export interface ParsedBackup {
   records: PlannerRecords;
@@ -23,10 +29,17 @@ export interface ParsedBackup {
 }
 
 /** Both methods throw a `BackupError` for a file that cannot be imported. */
-export interface BackupParser {
+interface BackupParser {
   /** Returns the media entries that end in this chunk; the parser does not retain them. */
   writeChunk(bytes: Uint8Array): MediaEntry[];
   getResult(): ParsedBackup;
+}
+
+/** Throws a `BackupError` that names the kind of file that starts with `firstChunk`, if it is known. */
+export function checkFileSignature(firstChunk: Uint8Array): void {
+  const header = String.fromCharCode(...firstChunk.subarray(0, SIGNATURE_BYTES));
+  const signature = FOREIGN_SIGNATURES.find(({ prefix }) => header.startsWith(prefix));
+  if (signature) throw new BackupError({ type: signature.type });
 }
 
 export function createBackupParser(): BackupParser {

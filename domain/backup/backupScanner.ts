@@ -17,7 +17,7 @@ interface OpenArray {
   elementCount: number;
 }
 
-export interface BackupScanner {
+interface BackupScanner {
   writeChunk(bytes: Uint8Array): void;
   isComplete(): boolean;
 }

@@ -62,6 +62,12 @@ export function describeBackupProblem(problem: BackupProblem): string {
       return 'This file is empty.';
     case 'foreignFile':
       return "This file isn't a Dittoday backup.";
+    case 'calendarFile':
+      return 'This is a calendar file, not a backup. Open it with "Import calendar" in Settings.';
+    case 'zipArchive':
+      return 'This is a ZIP archive. Unzip it in your Files app, then choose the backup inside.';
+    case 'utf16Text':
+      return 'This file was saved as UTF-16 text. Choose the original backup, or save it as UTF-8.';
     case 'newerFormat':
       return 'This backup is from a newer version of Dittoday. Update the app to open it.';
     case 'truncatedFile':

@@ -38,7 +38,7 @@ export function clearDeviceContactIds(records: PlannerRecords): PlannerRecords {
 }
 
 /** `detachedRecordCount` counts the records that referenced a missing record. */
-export function detachMissingReferences(records: PlannerRecords): {
+export function repairReferences(records: PlannerRecords): {
   records: PlannerRecords;
   detachedRecordCount: number;
 } {

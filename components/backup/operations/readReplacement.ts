@@ -1,11 +1,15 @@
 import { BackupError } from '@/domain/backup/backupError';
 import type { MediaEntry } from '@/domain/backup/backupFormat';
-import { createBackupParser, type ParsedBackup } from '@/domain/backup/backupParser';
+import {
+  checkFileSignature,
+  createBackupParser,
+  type ParsedBackup,
+} from '@/domain/backup/backupParser';
 import {
   clearDeviceContactIds,
-  detachMissingReferences,
   listMediaUris,
   relinkMedia,
+  repairReferences,
 } from '@/domain/backup/recordReferences';
 import { getSnapshotFileName, type Snapshot } from '@/domain/backup/snapshots';
 import type { ReadableFile } from '@/types/fileServices.types';
@@ -27,8 +31,9 @@ async function parseFile(
   const parser = createBackupParser();
   for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTES) {
     reportProgress(offset / file.byteCount);
-    const mediaEntries = parser.writeChunk(await file.readBytes(offset, CHUNK_BYTES));
-    for (const entry of mediaEntries) await onMediaEntry?.(entry);
+    const chunk = await file.readBytes(offset, CHUNK_BYTES);
+    if (offset === 0) checkFileSignature(chunk);
+    for (const entry of parser.writeChunk(chunk)) await onMediaEntry?.(entry);
   }
   reportProgress(1);
   return parser.getResult();
@@ -39,7 +44,7 @@ function resolveReferences(
   newUris: ReadonlyMap<string, string>,
 ): Pick<Replacement, 'records' | 'detachedRecordCount' | 'missingMediaCount'> {
   return {
-    ...detachMissingReferences(relinkMedia(records, newUris)),
+    ...repairReferences(relinkMedia(records, newUris)),
     missingMediaCount: listMediaUris(records).filter((mediaUri) => !newUris.has(mediaUri)).length,
   };
 }

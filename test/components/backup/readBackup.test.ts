@@ -21,7 +21,21 @@ function readText(text) {
 describe('refusing a file', () => {
   it.each([
     ['an empty file', '', 'This file is empty.'],
-    ['a calendar file', 'BEGIN:VCALENDAR', FOREIGN_MESSAGE],
+    [
+      'a calendar file',
+      'BEGIN:VCALENDAR',
+      'This is a calendar file, not a backup. Open it with "Import calendar" in Settings.',
+    ],
+    [
+      'a ZIP archive',
+      'PK\x03\x04',
+      'This is a ZIP archive. Unzip it in your Files app, then choose the backup inside.',
+    ],
+    [
+      'UTF-16 text',
+      Buffer.from(`\ufeff${FORMAT_1_BACKUP}`, 'utf16le'),
+      'This file was saved as UTF-16 text. Choose the original backup, or save it as UTF-8.',
+    ],
     ['a JPEG', [0xff, 0xd8, 0xff, 0xe0], FOREIGN_MESSAGE],
     ['a JSON array', '[{"format":"dittoday-backup"}]', FOREIGN_MESSAGE],
     ["another app's JSON", '{"formatVersion":7,"events":[{"id":1}]}', FOREIGN_MESSAGE],
