@@ -69,7 +69,7 @@ export function listItemDetails(
     const startText = mainRecord.allDay ? 'All day' : formatTime(getTimePart(start), clock);
     const repeatText = weeklyRule
       ? joinDetails(formatRecurrence(weeklyRule), startText)
-      : `Repeats, added as ${formatCount(events.length, 'separate event')}`;
+      : formatCount(events.length, 'separate event');
     return [repeatText, joinDetails(formatPeriod(startDate, lastDate), locationName)];
   }
   const dayCount = countSpannedDays(getTimePart(start), mainRecord.durationMin);

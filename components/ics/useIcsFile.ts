@@ -2,17 +2,19 @@ import noop from 'lodash/noop';
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { decodeIcsBytes } from '@/domain/ics/decodeIcsBytes';
+import { REPLACEMENT_CHARACTER } from '@/domain/ics/icsFormat';
 import { findFileError } from '@/domain/ics/importErrors';
 import { createImportPreview, type ImportPreview } from '@/domain/ics/importPreview';
 import { parseIcsIncrementally } from '@/domain/ics/parseIcs';
 import { useServices } from '@/hooks/useAppContext';
 import { useToday } from '@/hooks/useClock';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { usePlannerActions } from '@/hooks/usePlanner';
 import type { SelectedFile } from '@/types/fileServices.types';
 
 import { formatPreviewHeadline } from './importText';
 import { runInSlices } from './runInSlices';
-import { useExclusiveTask } from './useExclusiveTask';
 
 type FileState =
   | { status: 'choosing'; errorMessage?: string }
@@ -25,8 +27,14 @@ interface IcsFile {
   cancelReading: () => void;
 }
 
-const READ_ERROR_MESSAGE =
-  "Couldn't open this file. Check that it is an .ics file, saved as UTF-8, and try again.";
+const READ_ERROR_MESSAGE = "Couldn't open this file. Download it again and choose the new copy.";
+
+/** The native decoder is the fast one. On invalid UTF-8, iOS rejects and Android replaces bytes. */
+async function readIcsText(file: SelectedFile): Promise<string> {
+  const text = await file.readText().catch(() => null);
+  if (text !== null && !text.includes(REPLACEMENT_CHARACTER)) return text;
+  return decodeIcsBytes(await file.readBytes(0, file.byteCount));
+}
 
 /** Picks a file and parses it to a preview, without changing the planner. */
 export function useIcsFile(): IcsFile {
@@ -47,7 +55,7 @@ export function useIcsFile(): IcsFile {
     if (fileError) return showError(fileError.message);
 
     setState({ status: 'reading', fileName });
-    const task = parseIcsIncrementally(await file.readText(), {
+    const task = parseIcsIncrementally(await readIcsText(file), {
       timeZone: device.getTimeZone(),
       today,
       createId,

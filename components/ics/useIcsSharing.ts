@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/useAppContext';
+import { useExclusiveTask } from '@/hooks/useExclusiveTask';
 import { usePlannerActions } from '@/hooks/usePlanner';
 import { useToast } from '@/hooks/useToast';
 import type { CalendarEvent } from '@/types/event.types';
@@ -8,7 +9,6 @@ import { toLocalDate } from '@/utils/localDate';
 import { getDatePart } from '@/utils/localTime';
 
 import { runInSlices } from './runInSlices';
-import { useExclusiveTask } from './useExclusiveTask';
 
 type Serializer = typeof import('@/domain/ics/serializeIcs');
 

@@ -11,7 +11,7 @@ import { truncateText } from '@/utils/text';
 import { convertHtmlDescription } from './descriptionText';
 import type { EventTiming } from './eventTiming';
 import { type IcsComponent, type IcsProperty, readProperties, readValue } from './icsComponents';
-import { COLOR_PROPERTY } from './icsFormat';
+import { COLOR_PROPERTY, REPLACEMENT_CHARACTER } from './icsFormat';
 import { parseIcsDuration, parseIcsTime } from './icsTime';
 import type { EventContext } from './importContext';
 import type { ImportErrorCode } from './importErrors';
@@ -28,7 +28,6 @@ export interface EventDetails extends Pick<
 
 const MEETING_LINK = /^https?:\/\/\S+$/i;
 const COORDINATE_PAIR = /^(?:geo:)?([+-]?\d+(?:\.\d+)?)\\?[;,]([+-]?\d+(?:\.\d+)?)$/i;
-const REPLACEMENT_CHARACTER = '\ufffd';
 
 function limitText(
   text: string,

@@ -6,6 +6,7 @@ import {
   getMinuteDifference,
   getTimePart,
   joinDateTime,
+  MINUTES_PER_DAY,
 } from '@/utils/localTime';
 
 import { type IcsComponent, type IcsProperty, readProperties, readValue } from './icsComponents';
@@ -39,6 +40,7 @@ export interface EventTiming {
 }
 
 const DEFAULT_DURATION_MIN = 60;
+const MAX_NIGHT_SHIFT_MIN = 14 * 60;
 
 export function readTime(
   { parameters, value }: IcsProperty,
@@ -86,7 +88,11 @@ function readDurationMin(
   const durationMin = end ? measureDurationMin(start, end, context) : 0;
   if (Number.isNaN(durationMin) || durationMin < 0) {
     context.warnings.add('invalidEnd');
-    return DEFAULT_DURATION_MIN;
+    // A shift planner can write the end of a night shift with the date of its start.
+    const overnightMin = durationMin + MINUTES_PER_DAY;
+    return overnightMin > 0 && overnightMin <= MAX_NIGHT_SHIFT_MIN
+      ? overnightMin
+      : DEFAULT_DURATION_MIN;
   }
   if (durationMin > MAX_EVENT_DURATION_MIN) context.warnings.add('truncatedDuration');
   return Math.min(durationMin, MAX_EVENT_DURATION_MIN);

@@ -6,7 +6,7 @@ import type { LocalDateTime } from '@/types/date.types';
 import { addDays } from '@/utils/localDate';
 import { addMinutes, getDatePart, joinDateTime, MINUTES_PER_DAY } from '@/utils/localTime';
 
-import { convertDateTime, type TimeZone, UTC_ZONE } from './timeZones';
+import { convertDateTime, parseOffsetZone, type TimeZone, UTC_ZONE } from './timeZones';
 
 /** A DATE or DATE-TIME value, without its seconds. */
 export interface IcsTime {
@@ -29,18 +29,27 @@ export interface IcsDuration {
   exactMin: number;
 }
 
-const TIME_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?\d\d(?:\.\d+)?)?(Z)?)?$/i;
+const TIME_PATTERN =
+  /^(\d{4})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?\d\d(?:\.\d+)?)?(Z|[+-]\d\d:?\d\d)?)?$/i;
 const dateTimeSchema = z.iso.datetime({ local: true, precision: -1 });
 /** New Zealand's daylight time. */
 const MAX_COMMON_OFFSET_MIN = 13 * 60;
 
-/** Returns null when `value` is malformed or names a date that does not exist. */
+/**
+ * Returns null when `value` is malformed or names a date that does not exist. Generators also write
+ * ISO 8601 forms that RFC 5545 forbids: separators, a numeric offset and the time 24:00.
+ */
 export function parseIcsTime(value: string, zone: TimeZone | null = null): IcsTime | null {
-  const [, year, month, day, hour, minute, utcSuffix] = TIME_PATTERN.exec(value) ?? [];
-  const dateTime = `${year}-${month}-${day}T${hour ?? '00'}:${minute ?? '00'}`;
+  const [, year, month, day, hour, minute, offset = ''] = TIME_PATTERN.exec(value) ?? [];
+  const time = `${hour ?? '00'}:${minute ?? '00'}`;
+  const dateTime = `${year}-${month}-${day}T${time === '24:00' ? '00:00' : time}`;
   if (!dateTimeSchema.safeParse(dateTime).success) return null;
   if (hour === undefined) return { dateTime, isDate: true, zone: null };
-  return { dateTime, isDate: false, zone: utcSuffix ? UTC_ZONE : zone };
+  return {
+    dateTime: time === '24:00' ? addMinutes(dateTime, MINUTES_PER_DAY) : dateTime,
+    isDate: false,
+    zone: offset.toUpperCase() === 'Z' ? UTC_ZONE : (parseOffsetZone(offset) ?? zone),
+  };
 }
 
 /** Returns null when `value` is malformed. */

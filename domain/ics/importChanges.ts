@@ -2,7 +2,7 @@ import type { CalendarEvent, WeeklyRule } from '@/types/event.types';
 import type { SavedLocation } from '@/types/location.types';
 import type { ChangeSet, PlannerData } from '@/types/planner.types';
 
-import type { ImportItem } from './importPreview';
+import { type ImportItem, listItemRecords } from './importPreview';
 import { getLocationKey } from './recordFields';
 
 /** Maps a file location's id to that of the saved one with its name, preferring the same address. */
@@ -36,8 +36,9 @@ export function addImportItems(
     return locationId ? { ...record, locationId } : record;
   }
 
-  const events = items.flatMap((item) => item.events).map(linkSavedLocation);
-  const weeklyRules = items.flatMap((item) => item.weeklyRule ?? []).map(linkSavedLocation);
+  const records = listItemRecords(items);
+  const events = records.events.map(linkSavedLocation);
+  const weeklyRules = records.weeklyRules.map(linkSavedLocation);
   const usedLocationIds = new Set([...events, ...weeklyRules].map(({ locationId }) => locationId));
   return {
     events: { put: events },

@@ -26,7 +26,8 @@ const SPLIT_ADVICE = 'Export one calendar or a shorter period at a time.';
 
 const ERROR_DEFINITIONS = {
   emptyFile: ['rejected', 'This file is empty. Export the calendar again.'],
-  notCalendar: ['rejected', "This isn't an iCalendar file. Choose an .ics file, saved as UTF-8."],
+  notCalendar: ['rejected', "This isn't an iCalendar file. Choose a file that ends in .ics."],
+  backupFile: ['rejected', 'This is a Dittoday backup. Open it with "Import backup" in Settings.'],
   zipArchive: [
     'rejected',
     'This is a ZIP archive. Unzip it in your Files app, then choose the .ics file inside.',

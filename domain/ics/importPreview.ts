@@ -15,7 +15,7 @@ import { EXPANSION_YEAR_COUNT } from './icsLimits';
 import type { ImportError } from './importErrors';
 import type { ParsedCalendar } from './parseIcs';
 
-/** The records that one event or one series of the file becomes. */
+/** A row of the preview: a weekly rule with its edited occurrences, or the events of one title. */
 export interface ImportItem {
   id: string;
   /** The weekly rule, or else the first event. */
@@ -37,45 +37,47 @@ export interface ImportPreview {
   importErrors: ImportError[];
 }
 
-function listItems({ events, weeklyRules, locations }: ParsedCalendar): ImportItem[] {
+/** Events without a weekly rule form one item when their `groupField` is equal. */
+function listItems(
+  { events, weeklyRules, locations }: Omit<ParsedCalendar, 'importErrors'>,
+  groupField: 'importUid' | 'title',
+): ImportItem[] {
   const locationNames = new Map<string | null, string>(locations.map(({ id, name }) => [id, name]));
   const [editedOccurrences, otherEvents] = partition(orderBy(events, 'start'), 'weeklyRuleId');
   const occurrencesByRuleId = groupBy(editedOccurrences, 'weeklyRuleId');
-  const eventGroups = Object.values(
-    groupBy(otherEvents, ({ importUid, title }) => `${title}\n${importUid}`),
-  );
 
-  function createItem(
-    mainRecord: CalendarEvent | WeeklyRule,
-    itemEvents: CalendarEvent[],
-  ): ImportItem {
-    const fields = {
-      id: mainRecord.id,
-      mainRecord,
-      events: itemEvents,
-      locationName: locationNames.get(mainRecord.locationId) ?? null,
-    };
-    if ('weekdays' in mainRecord) {
-      return {
-        ...fields,
-        weeklyRule: mainRecord,
-        start: joinDateTime(mainRecord.startDate, mainRecord.time),
-        lastDate: mainRecord.endDate,
-      };
-    }
-    const lastEvent = itemEvents.at(-1) ?? mainRecord;
+  const ruleItems = weeklyRules.map((rule) => ({
+    id: rule.id,
+    mainRecord: rule,
+    weeklyRule: rule,
+    events: occurrencesByRuleId[rule.id] ?? [],
+    locationName: locationNames.get(rule.locationId) ?? null,
+    start: joinDateTime(rule.startDate, rule.time),
+    lastDate: rule.endDate,
+  }));
+  const eventItems = Object.values(groupBy(otherEvents, groupField)).map((group) => {
+    const firstEvent = group[0]!;
+    const hasOneLocation = group.every(({ locationId }) => locationId === firstEvent.locationId);
     return {
-      ...fields,
+      id: firstEvent.id,
+      mainRecord: firstEvent,
       weeklyRule: null,
-      start: mainRecord.start,
-      lastDate: getDatePart(lastEvent.start),
+      events: group,
+      locationName: hasOneLocation ? (locationNames.get(firstEvent.locationId) ?? null) : null,
+      start: firstEvent.start,
+      lastDate: getDatePart(group.at(-1)!.start),
     };
-  }
+  });
+  return [...ruleItems, ...eventItems];
+}
 
-  return [
-    ...weeklyRules.map((rule) => createItem(rule, occurrencesByRuleId[rule.id] ?? [])),
-    ...eventGroups.flatMap((group) => (group[0] ? createItem(group[0], group) : [])),
-  ];
+export function listItemRecords(
+  items: readonly ImportItem[],
+): Pick<ParsedCalendar, 'events' | 'weeklyRules'> {
+  return {
+    events: items.flatMap((item) => item.events),
+    weeklyRules: items.flatMap((item) => item.weeklyRule ?? []),
+  };
 }
 
 /** Returns a predicate that is true for a UID that was imported before or that the planner exports. */
@@ -89,6 +91,27 @@ function createUidMatcher(plannerData: PlannerData): (uid: string | null) => boo
     (importedUids.has(uid) || weeklyRules.has(uid) || findEvent(plannerData, uid) !== undefined);
 }
 
+function getContentKey(record: CalendarEvent | WeeklyRule): string {
+  const schedule =
+    'weekdays' in record
+      ? [record.startDate, record.endDate, record.time, record.intervalWeeks, ...record.weekdays]
+      : [record.start];
+  return [...schedule, record.durationMin, record.title].join('|');
+}
+
+/** Some timetable servers generate new UIDs for each download of the same events. */
+function createContentMatcher({ events, weeklyRules }: PlannerData): (item: ImportItem) => boolean {
+  const importedKeys = new Set(
+    [...events.values(), ...weeklyRules.values()]
+      .filter(({ importUid }) => importUid !== null)
+      .map(getContentKey),
+  );
+  return (item) =>
+    (item.weeklyRule ? [item.weeklyRule] : item.events).every((record) =>
+      importedKeys.has(getContentKey(record)),
+    );
+}
+
 function isPastItem({ lastDate }: ImportItem, today: LocalDate): boolean {
   return lastDate !== null && lastDate < today;
 }
@@ -99,10 +122,14 @@ export function createImportPreview(
   today: LocalDate,
 ): ImportPreview {
   const isKnownUid = createUidMatcher(plannerData);
-  const [duplicateItems, newItems] = partition(listItems(calendar), ({ mainRecord }) =>
-    isKnownUid(mainRecord.importUid),
+  const hasKnownContent = createContentMatcher(plannerData);
+  const [duplicateItems, newItems] = partition(
+    listItems(calendar, 'importUid'),
+    (item) => isKnownUid(item.mainRecord.importUid) || hasKnownContent(item),
   );
-  const [pastItems, upcomingItems] = partition(newItems, (item) => isPastItem(item, today));
+  // A timetable often lists each lecture as an event of its own.
+  const items = listItems({ ...calendar, ...listItemRecords(newItems) }, 'title');
+  const [pastItems, upcomingItems] = partition(items, (item) => isPastItem(item, today));
   const importErrors = calendar.importErrors.filter(({ importUid }) => !isKnownUid(importUid));
   return {
     items: [

@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 
 import { MAX_ICS_FILE_BYTES, MAX_TEXT_LENGTH } from '@/constants/limits';
+import { BACKUP_FORMAT_NAME } from '@/domain/backup/backupFormat';
 import {
   type CalendarEvent,
   calendarEventSchema,
@@ -12,12 +13,13 @@ import { truncateText } from '@/utils/text';
 
 import { convertSeries, type SeriesRecords } from './convertSeries';
 import { readTitle } from './eventDetails';
+import { estimateExpansionSize, findExceededLimit } from './fileLimits';
 import { type IcsComponent, isCalendarText, splitComponents } from './icsComponents';
-import { MAX_FILE_EVENT_COUNT, MAX_FILE_ITERATION_COUNT } from './icsLimits';
 import { createImportContext, type ImportContext, type ImportOptions } from './importContext';
 import { createImportError, type ImportError, type ImportErrorCode } from './importErrors';
 import { type IncrementalTask, runTask, scaleProgress } from './incrementalTask';
 import { groupSeries, readSourceEvent, type SourceEvent, type SourceSeries } from './sourceEvents';
+import { assignTitleColors } from './titleColors';
 
 export interface ParsedCalendar {
   events: CalendarEvent[];
@@ -28,6 +30,11 @@ export interface ParsedCalendar {
 
 function rejectFile(code: ImportErrorCode): ParsedCalendar {
   return { events: [], weeklyRules: [], locations: [], importErrors: [createImportError(code)] };
+}
+
+function classifyForeignText(text: string): ImportErrorCode {
+  if (text.includes(`"${BACKUP_FORMAT_NAME}"`)) return 'backupFile';
+  return text.trim() ? 'notCalendar' : 'emptyFile';
 }
 
 /** Confines an exception, such as one from the recurrence iterator of ical.js, to one event. */
@@ -94,9 +101,8 @@ function* createRecords(
         ...warnings.map((code) => createImportError(code, details.title, importUid)),
       );
     }
-    if (events.length > MAX_FILE_EVENT_COUNT) return rejectFile('tooManyEvents');
-    if (context.counter.iterationCount > MAX_FILE_ITERATION_COUNT)
-      return rejectFile('tooManyIterations');
+    const exceededLimit = findExceededLimit({ ...context.counter, eventCount: events.length });
+    if (exceededLimit) return rejectFile(exceededLimit);
     yield index / seriesList.length;
   }
   return { events, weeklyRules, locations: [...context.locationsByKey.values()], importErrors };
@@ -108,7 +114,7 @@ export function* parseIcsIncrementally(
   options: ImportOptions,
 ): IncrementalTask<ParsedCalendar> {
   if (text.length > MAX_ICS_FILE_BYTES) return rejectFile('fileTooLarge');
-  if (!isCalendarText(text)) return rejectFile(text.trim() ? 'notCalendar' : 'emptyFile');
+  if (!isCalendarText(text)) return rejectFile(classifyForeignText(text));
 
   const components = yield* scaleProgress(splitComponents(text), 0, 0.2);
   const isTruncated = components.some(
@@ -122,7 +128,14 @@ export function* parseIcsIncrementally(
     0.2,
     0.6,
   );
-  const { seriesList, supersededEvents } = groupSeries(sourceEvents);
+  const { seriesList, supersededEvents } = groupSeries(
+    context.isOwnExport ? sourceEvents : assignTitleColors(sourceEvents),
+  );
+  const exceededLimit = findExceededLimit(
+    estimateExpansionSize(seriesList, context.expansionEndDate),
+  );
+  if (exceededLimit) return rejectFile(exceededLimit);
+
   for (const { details } of supersededEvents)
     importErrors.push(createImportError('supersededVersion', details.title));
   return yield* scaleProgress(createRecords(seriesList, context, importErrors), 0.6, 1);

@@ -35,7 +35,7 @@ export interface IterationCounter {
 }
 
 /** RFC 5545, section 3.3.10. SECONDLY is absent because the planner's resolution is one minute. */
-const EXPANDING_PARTS: Partial<Record<string, (keyof RuleParts)[]>> = {
+export const EXPANDING_PARTS: Partial<Record<string, (keyof RuleParts)[]>> = {
   MINUTELY: [],
   HOURLY: ['BYMINUTE'],
   DAILY: ['BYMINUTE', 'BYHOUR'],
@@ -186,15 +186,20 @@ function* iterateSetPositions(
   yield* periodCandidates.filter(isSelected);
 }
 
+export function getExpansionEnd({ until }: Recurrence, toDate: LocalDate): LocalDateTime {
+  const rangeEnd = joinDateTime(toDate, '23:59');
+  return until !== null && until < rangeEnd ? until : rangeEnd;
+}
+
 /** Lists the starts of a series up to `toDate`, in at most `MAX_SERIES_ITERATION_COUNT` iterations. */
 export function expandRecurrence(
-  { rule, until }: Recurrence,
+  recurrence: Recurrence,
   start: LocalDateTime,
   toDate: LocalDate,
   counter: IterationCounter,
 ): Expansion {
-  const rangeEnd = joinDateTime(toDate, '23:59');
-  const end = until !== null && until < rangeEnd ? until : rangeEnd;
+  const { rule, until } = recurrence;
+  const end = getExpansionEnd(recurrence, toDate);
   const iterationLimit = counter.iterationCount + MAX_SERIES_ITERATION_COUNT;
   const candidates = rule.parts.BYSETPOS
     ? iterateSetPositions(rule, rule.parts.BYSETPOS, start, end, counter)

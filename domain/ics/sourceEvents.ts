@@ -41,6 +41,13 @@ const CONTENT_PROPERTIES = [
   'description',
 ];
 const MAX_DERIVED_UID_LENGTH = 255;
+/** The ics.js generator numbers the events of every file from `0@default`. */
+const COUNTER_UID = /^\d+@default$/;
+
+/** Identifies an event whose UID is absent or not unique. */
+function deriveUid(contentKey: string): string {
+  return truncateText(contentKey, MAX_DERIVED_UID_LENGTH);
+}
 
 /** Returns the reason when the event is unreadable. */
 export function readSourceEvent(
@@ -63,7 +70,7 @@ export function readSourceEvent(
   const uid = truncateText(readValue(component, 'uid'), MAX_TEXT_LENGTH.note);
   return {
     ...timing,
-    importUid: uid || truncateText(contentKey, MAX_DERIVED_UID_LENGTH),
+    importUid: uid && !COUNTER_UID.test(uid) ? uid : deriveUid(contentKey),
     contentKey,
     sequence: Number(readValue(component, 'sequence')) || 0,
     recurrenceId,
@@ -104,10 +111,13 @@ function assembleSeries(events: SourceEvent[]): SourceSeries[] {
       overrides: [],
     }));
   }
-  return distinctMasters.map((master, index) => ({
-    master,
-    overrides: index === 0 ? distinctOverrides : [],
-  }));
+  return distinctMasters.map((master, index) => {
+    const importUid = distinctMasters.length > 1 ? deriveUid(master.contentKey) : master.importUid;
+    return {
+      master: { ...master, importUid },
+      overrides: index === 0 ? distinctOverrides.map((event) => ({ ...event, importUid })) : [],
+    };
+  });
 }
 
 export function groupSeries(events: SourceEvent[]): {

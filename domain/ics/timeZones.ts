@@ -16,6 +16,18 @@ export function createFixedZone(offsetMin: number): TimeZone {
 
 export const UTC_ZONE = createFixedZone(0);
 
+/** Parses "+0200" or "+02:00". */
+export function parseOffsetMin(value: string): number | null {
+  const [, sign, hours, minutes] = /^([+-])(\d\d):?(\d\d)/.exec(value) ?? [];
+  if (!sign) return null;
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+}
+
+export function parseOffsetZone(value: string): TimeZone | null {
+  const offsetMin = parseOffsetMin(value);
+  return offsetMin === null ? null : createFixedZone(offsetMin);
+}
+
 /** Parses "3/2/2027, 1:45 PM", or "3/2/2027, 13:45" as Hermes formats it on some iPhones. */
 function parseWallClockMin(text: string): number {
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] =

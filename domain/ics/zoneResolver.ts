@@ -10,7 +10,14 @@ import { memoizeByValue } from '@/utils/memoize';
 import { type IcsComponent, readProperties, readValue } from './icsComponents';
 import { parseIcsTime } from './icsTime';
 import { expandRecurrence, type IterationCounter, parseRecurrence } from './recurrence';
-import { createFixedZone, createIanaZone, type TimeZone, toEpochMin } from './timeZones';
+import {
+  createFixedZone,
+  createIanaZone,
+  parseOffsetMin,
+  parseOffsetZone,
+  type TimeZone,
+  toEpochMin,
+} from './timeZones';
 
 /** Returns the zone of a TZID, the same object for the same name, or null when it is unknown. */
 export type ZoneResolver = (name: string) => TimeZone | null;
@@ -24,12 +31,8 @@ interface Transition {
 /** CLDR lists the default IANA zone of each Windows zone under the territory 001. */
 const WINDOWS_ZONES = WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001');
 const DISPLAY_NAME_PREFIX = /^\((UTC|GMT)[^)]*\)\s*/;
-
-function parseOffsetMin(value: string): number | null {
-  const [, sign, hours, minutes] = /^([+-])(\d\d):?(\d\d)/.exec(value) ?? [];
-  if (!sign) return null;
-  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-}
+/** As in "/mozilla.org/20070129_1/Europe/Berlin". */
+const VENDOR_PREFIX = /^\/[\w.-]+\.\w+\/(?:\d\w*\/|Tzfile\/)?/;
 
 /** Lists the onsets of a STANDARD or DAYLIGHT component; none when it is malformed. */
 function listTransitions(observance: IcsComponent, counter: IterationCounter): Transition[] {
@@ -113,6 +116,7 @@ export function createZoneResolver(
       (name.includes('/') ? findIanaZone(name) : null) ??
       parseZoneDefinition(definitionsByName.get(name), counter) ??
       findWindowsZone(name) ??
-      findIanaZone(name),
+      parseOffsetZone(name.replace(/^(UTC|GMT)/, '')) ??
+      findIanaZone(name.replace(VENDOR_PREFIX, '')),
   );
 }

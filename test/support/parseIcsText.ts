@@ -1,6 +1,10 @@
+import { addImportItems } from '@/domain/ics/importChanges';
+import { createImportPreview } from '@/domain/ics/importPreview';
 import { parseIcs } from '@/domain/ics/parseIcs';
+import { applyChangeSet } from '@/domain/planner/changeSet';
 import { listOccurrences } from '@/domain/weekly/occurrences';
 
+import { createTestPlanner } from './createTestPlanner';
 import { createCalendarText, createEventLines } from './icsFixtures';
 
 export const TODAY = '2027-03-10';
@@ -14,6 +18,15 @@ export function parseText(text, timeZone = 'Europe/Berlin') {
 /** Parses a calendar with one event on a device in Berlin. */
 export function parseEvent(...lines) {
   return parseText(createCalendarText(createEventLines(...lines)));
+}
+
+export function previewText(text, plannerData = createTestPlanner(), timeZone = 'Europe/Berlin') {
+  return createImportPreview(parseText(text, timeZone), plannerData, TODAY);
+}
+
+export function importText(text, plannerData = createTestPlanner()) {
+  const { items, locations } = previewText(text, plannerData);
+  return applyChangeSet(plannerData, addImportItems(plannerData, items, locations));
 }
 
 /** Lists the starts of the events and of the weekly occurrences up to 2030. */

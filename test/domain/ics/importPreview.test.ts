@@ -4,7 +4,7 @@ import {
   createWeeklyRuleFixture,
 } from '@/dev/data/recordFixtures';
 import { addImportItems } from '@/domain/ics/importChanges';
-import { createImportPreview, getNearestDate } from '@/domain/ics/importPreview';
+import { getNearestDate } from '@/domain/ics/importPreview';
 import { runTask } from '@/domain/ics/incrementalTask';
 import { serializePlanner, serializeSharedEvent } from '@/domain/ics/serializeIcs';
 import { applyChangeSet } from '@/domain/planner/changeSet';
@@ -13,7 +13,7 @@ import { getOccurrence } from '@/domain/weekly/occurrences';
 import { splitRule } from '@/domain/weekly/splitRule';
 import { createTestPlanner } from '@/test/support/createTestPlanner';
 import { createCalendarText, createEventLines } from '@/test/support/icsFixtures';
-import { parseText, TODAY } from '@/test/support/parseIcsText';
+import { importText, previewText, TODAY } from '@/test/support/parseIcsText';
 
 const EXPORT_OPTIONS = { now: new Date('2027-03-10T08:41:00Z'), timeZone: 'Europe/Berlin' };
 const WEEKLY_LINES = createEventLines(
@@ -23,15 +23,6 @@ const WEEKLY_LINES = createEventLines(
   'RRULE:FREQ=WEEKLY',
 );
 const WEEKLY_TEXT = createCalendarText(WEEKLY_LINES);
-
-function previewText(text, plannerData = createTestPlanner(), timeZone = 'Europe/Berlin') {
-  return createImportPreview(parseText(text, timeZone), plannerData, TODAY);
-}
-
-function importText(text, plannerData = createTestPlanner()) {
-  const { items, locations } = previewText(text, plannerData);
-  return applyChangeSet(plannerData, addImportItems(plannerData, items, locations));
-}
 
 describe('items', () => {
   it('lists upcoming items soonest first, then past ones latest first', () => {

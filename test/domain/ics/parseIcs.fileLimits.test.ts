@@ -1,3 +1,5 @@
+import ICAL from 'ical.js';
+
 import { createCalendarText, createEventLines } from '@/test/support/icsFixtures';
 import { parseText } from '@/test/support/parseIcsText';
 
@@ -31,4 +33,22 @@ it('rejects a file over the iteration limit', () => {
     events: [],
     importErrors: [{ code: 'tooManyIterations' }],
   });
+});
+
+it.each([
+  'FREQ=MINUTELY',
+  'FREQ=DAILY',
+  'FREQ=DAILY;BYHOUR=9,10,11;UNTIL=20270331',
+  'FREQ=HOURLY;BYMONTH=2',
+])('rejects a file that %s takes over a limit without expanding it', (rule) => {
+  const createIterator = jest.spyOn(ICAL.Recur.prototype, 'iterator').mockClear();
+
+  expect(parseTwoSeries(rule).importErrors).toMatchObject([{ outcome: 'rejected' }]);
+  expect(createIterator).not.toHaveBeenCalled();
+});
+
+it('rejects a file whose size only its expansion shows', () => {
+  expect(parseTwoSeries('FREQ=MONTHLY;BYMONTHDAY=1,2,3').importErrors).toMatchObject([
+    { code: 'tooManyEvents' },
+  ]);
 });

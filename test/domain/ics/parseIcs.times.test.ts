@@ -72,7 +72,7 @@ describe('start times', () => {
     expect(listErrorCodes(result)).toEqual(['unknownTimeZone']);
   });
 
-  it.each(['', 'tomorrow', '20270230T100000', '20270302T250000', '20270302T100000+0100'])(
+  it.each(['', 'tomorrow', '20270230T100000', '20270302T250000', '20270302T100000CET'])(
     'reports the start "%s" as invalid',
     (value) => {
       expect(parseEvent(`DTSTART:${value}`)).toMatchObject({
