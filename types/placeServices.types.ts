@@ -62,7 +62,7 @@ export interface OfflineMap {
   sources: MapSources;
 }
 
-export interface NavigationLinks {
+interface NavigationLinks {
   canOpenUrl(url: string): Promise<boolean>;
   /** Rejects when no app handles `url`. */
   openUrl(url: string): Promise<void>;

@@ -34,11 +34,8 @@ export function CurrentPositionButton({ onPosition }: CurrentPositionButtonProps
     return () => clearTimeout(timer);
   }, [isLocating, geolocation]);
 
-  function startLocating(): void {
-    requestAccess().then(
-      (isGranted) => setStatus(isGranted ? 'locating' : 'denied'),
-      () => setStatus('failed'),
-    );
+  async function startLocating(): Promise<void> {
+    setStatus((await requestAccess()) ? 'locating' : 'denied');
   }
 
   if (status === 'denied' && isDenied) {

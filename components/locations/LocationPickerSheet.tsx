@@ -6,15 +6,19 @@ import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
+import { createLocationFromText, getCoordinatesError } from '@/domain/locations/locationForm';
 import { searchLocations } from '@/domain/locations/locationQueries';
 import { formatLocationDetail } from '@/domain/locations/locationText';
-import { usePlannerData } from '@/hooks/usePlanner';
+import { useServices } from '@/hooks/useAppContext';
+import { usePlannerActions, usePlannerData } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import type { SavedLocation } from '@/types/location.types';
 
-import { NO_LOCATIONS_STATE, NO_MATCHES_STATE } from './emptyStates';
+import { AddressOption } from './AddressOption';
+import { NO_LOCATIONS_STATE } from './emptyStates';
 import { LocationIcon } from './LocationIcon';
 
 interface LocationPickerSheetProps {
@@ -29,10 +33,36 @@ export function LocationPickerSheet({
   onSelect,
   onCreate,
 }: LocationPickerSheetProps): ReactElement {
+  const { clock, createId } = useServices();
+  const { commitChanges } = usePlannerActions();
   const { closeSheet } = useSheet();
   const locations = usePlannerData((plannerData) => plannerData.locations);
   const [query, setQuery] = useState('');
   const matches = searchLocations(locations, query);
+  const searchText = query.trim();
+
+  function saveSearchText(): void {
+    const location = createLocationFromText(createId(), searchText, clock.getNow());
+    commitChanges({ locations: { put: [location] } }, `${location.name} saved`);
+    onSelect(location.id);
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (searchText === '')
+      return locations.size === 0 ? <EmptyState {...NO_LOCATIONS_STATE} /> : null;
+    if (matches.some(({ name }) => name.toLowerCase() === searchText.toLowerCase())) return null;
+    const linkError = searchText.includes('://') && getCoordinatesError(searchText);
+    if (linkError) return <Notice tone="warning" icon="link-off" message={linkError} />;
+    return (
+      <View className={matches.length > 0 ? 'pt-2' : undefined}>
+        <AddressOption
+          title="Use this as the location"
+          address={searchText}
+          onPress={() => closeSheet(saveSearchText)}
+        />
+      </View>
+    );
+  }
 
   function renderLocation(location: SavedLocation): ReactElement {
     const isSelected = location.id === selectedId;
@@ -58,9 +88,11 @@ export function LocationPickerSheet({
       renderItem={renderLocation}
       header={
         <>
-          {locations.size > 0 && (
-            <SearchField label="Search locations" value={query} onChangeText={setQuery} />
-          )}
+          <SearchField
+            label={locations.size > 0 ? 'Search locations' : 'Room, address or map link'}
+            value={query}
+            onChangeText={setQuery}
+          />
           <View className="flex-row flex-wrap gap-2">
             <Button
               label="New location"
@@ -68,7 +100,7 @@ export function LocationPickerSheet({
               variant="dashed"
               size="compact"
               className="grow"
-              onPress={() => closeSheet(() => onCreate(query.trim()))}
+              onPress={() => closeSheet(() => onCreate(searchText))}
             />
             {selectedId !== null && (
               <Button
@@ -82,11 +114,7 @@ export function LocationPickerSheet({
           </View>
         </>
       }
-      footer={
-        matches.length === 0 ? (
-          <EmptyState {...(locations.size > 0 ? NO_MATCHES_STATE : NO_LOCATIONS_STATE)} />
-        ) : null
-      }
+      footer={renderFooter()}
     />
   );
 }

@@ -6,16 +6,14 @@ import { Sheet } from '@/components/sheets/Sheet';
 import { type ActionItem, ActionTile } from '@/components/ui/ActionTile';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { CardGroup } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { formatTownAddress } from '@/domain/locations/locationText';
 import { useServices } from '@/hooks/useAppContext';
 import { useSheet } from '@/hooks/useSheet';
 import type { Place } from '@/types/placeServices.types';
 
-import { LocationIcon } from './LocationIcon';
+import { AddressOption } from './AddressOption';
 import { PlaceResults } from './PlaceResults';
 import { usePlaceSearch } from './usePlaceSearch';
 
@@ -105,14 +103,11 @@ export function PlaceSearchSheet({
           />
         )}
         {address !== '' && (
-          <CardGroup>
-            <Row
-              title="Use this as the address"
-              subtitle={address}
-              leading={<LocationIcon hasCoordinates={false} />}
-              onPress={() => closeSheet(() => onSelectAddress(address))}
-            />
-          </CardGroup>
+          <AddressOption
+            title="Use this as the address"
+            address={address}
+            onPress={() => closeSheet(() => onSelectAddress(address))}
+          />
         )}
       </View>
     </Sheet>

@@ -7,6 +7,8 @@ import { type ActionItem, ActionTile } from '@/components/ui/ActionTile';
 import { Section } from '@/components/ui/Section';
 import { MAX_TEXT_LENGTH } from '@/constants/limits';
 import type { LocationFormValues } from '@/domain/locations/locationForm';
+import { parseCoordinates } from '@/domain/locations/parseCoordinates';
+import { findPlaceName } from '@/domain/locations/placeName';
 import { useServices } from '@/hooks/useAppContext';
 import { useSheet } from '@/hooks/useSheet';
 import { useToast } from '@/hooks/useToast';
@@ -46,16 +48,25 @@ export function PositionFields({ locationId, droppedPin }: PositionFieldsProps):
   }, [droppedPin]);
 
   /** Keeps a name that the user wrote. */
+  function suggestName(name: string): void {
+    const currentName = getValues('name').trim();
+    if (currentName !== '' && currentName !== suggestedNameRef.current) return;
+    suggestedNameRef.current = truncateText(name, MAX_TEXT_LENGTH.name);
+    setValue('name', suggestedNameRef.current, USER_EDIT_OPTIONS);
+  }
+
+  function applyPastedText(text: string): void {
+    input.submitText(text);
+    const name = parseCoordinates(text) && findPlaceName(text);
+    if (name) suggestName(name);
+  }
+
   function applySearchResult(
     name: string,
     address: string | null,
     coordinates: Coordinates | null,
   ): void {
-    const currentName = getValues('name').trim();
-    if (currentName === '' || currentName === suggestedNameRef.current) {
-      suggestedNameRef.current = truncateText(name, MAX_TEXT_LENGTH.name);
-      setValue('name', suggestedNameRef.current, USER_EDIT_OPTIONS);
-    }
+    suggestName(name);
     input.setCoordinates(coordinates);
     setValue('address', address, USER_EDIT_OPTIONS);
   }
@@ -66,7 +77,7 @@ export function PositionFields({ locationId, droppedPin }: PositionFieldsProps):
       (text) =>
         text.trim() === ''
           ? showToast({ message: 'Copy a map link or coordinates first', tone: 'info' })
-          : input.submitText(text),
+          : applyPastedText(text),
       () => showToast({ message: "Couldn't read the clipboard", tone: 'error' }),
     );
   }

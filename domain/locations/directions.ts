@@ -3,7 +3,7 @@ import type { Coordinates, SavedLocation } from '@/types/location.types';
 import { COORDINATE_DECIMALS, getCoordinates } from './coordinates';
 
 /** Both functions receive a value that is ready for a URL. */
-export interface DirectionsFormat {
+interface DirectionsFormat {
   createPointUrl(point: string): string;
   /** `null` for an app whose links require coordinates. */
   createAddressUrl: ((address: string) => string) | null;

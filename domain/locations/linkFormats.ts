@@ -142,6 +142,12 @@ function parseOsmAndLink(link: MapLink): Coordinates | null {
   );
 }
 
+/** `rc` holds a route's waypoints in a proprietary encoding. */
+function parseMapyLink(link: MapLink): Coordinates | null {
+  if (link.parameters.has('rc')) return null;
+  return parseLngLat(link.parameters.get('id')) ?? parseParameterPair(link, 'y', 'x');
+}
+
 /** RFC 5870, with Android's `q` parameter, beside which 0,0 is a placeholder. */
 function parseGeoUri({ path, parameters }: MapLink): Coordinates | null {
   const position = convertMatch(path.match(LEADING_PAIR));
@@ -168,6 +174,8 @@ const LINK_FORMATS: readonly { host: RegExp; parse: (link: MapLink) => Coordinat
   { host: /(?:^|\.)2gis\./, parse: parseTwoGisLink },
   { host: /^(?:omaps\.app|ge0\.me|om:|ge0:)$/, parse: parseOrganicMapsLink },
   { host: /(?:^|\.)osmand\.net$/, parse: parseOsmAndLink },
+  { host: /(?:^|\.)mapy\.(?:com|cz)$/, parse: parseMapyLink },
+  { host: /^citymapper[.:]/, parse: ({ parameters }) => parseLatLng(parameters.get('endcoord')) },
   { host: /^plus\.codes$/, parse: ({ path }) => decodePlusCode(path.slice(1)) },
   { host: /^geo:/, parse: parseGeoUri },
 ];
@@ -175,7 +183,7 @@ const LINK_FORMATS: readonly { host: RegExp; parse: (link: MapLink) => Coordinat
 /** Matched against the host and path of links that are only a redirect. */
 const SHORT_LINK_PATTERNS = [
   /^(?:maps\.app\.goo\.gl|goo\.gl\/maps|g\.co\/kgs|share\.google)\//,
-  /^maps\.apple\/p\//,
+  /^(?:maps\.apple\/p|mapy\.(?:com|cz)\/s)\//,
   /yandex\.[a-z.]+\/maps\/-\//,
   /^(?:go\.2gis\.com|her\.is|binged\.it)\//,
 ];

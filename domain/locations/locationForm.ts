@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import { MAX_PASTE_LENGTH } from '@/constants/limits';
+import { MAX_PASTE_LENGTH, MAX_TEXT_LENGTH } from '@/constants/limits';
 import {
   MISSING_DESTINATION_MESSAGE,
   type SavedLocation,
   savedLocationSchema,
 } from '@/types/location.types';
-import { formatCount } from '@/utils/text';
+import { formatCount, truncateText } from '@/utils/text';
 
 import { formatCoordinates, getCoordinates } from './coordinates';
 import { parseCoordinates } from './parseCoordinates';
+import { findPlaceName } from './placeName';
 
 /** Returns the message for text that is neither blank nor a position; otherwise `null`. */
 export function getCoordinatesError(text: string): string | null {
@@ -45,6 +46,16 @@ export function createLocationDraft(id: string, name: string, now: Date): SavedL
     address: null,
     placeId: null,
     createdAt: now.toISOString(),
+  };
+}
+
+/** Reads `text` as a position, or else as an address or a room. */
+export function createLocationFromText(id: string, text: string, now: Date): SavedLocation {
+  const coordinates = parseCoordinates(text);
+  const name = coordinates ? (findPlaceName(text) ?? formatCoordinates(coordinates)) : text;
+  return {
+    ...createLocationDraft(id, truncateText(name, MAX_TEXT_LENGTH.name), now),
+    ...(coordinates ?? { address: truncateText(text, MAX_TEXT_LENGTH.note) }),
   };
 }
 

@@ -25,7 +25,7 @@ function decodeUrlPart(part: string): string {
 
 function parseParameters(query: string): Map<string, string> {
   return new Map(
-    query.split('&').map((parameter) => {
+    query.split(/&(?:amp;)?/).map((parameter) => {
       const [name = '', ...valueParts] = parameter.replaceAll('+', ' ').split('=');
       return [decodeUrlPart(name), decodeUrlPart(valueParts.join('='))];
     }),
@@ -45,7 +45,15 @@ function parseLink(word: string): MapLink | null {
   };
 }
 
-/** Returns the links in `text`, in order. The `https://` prefix is optional. */
+/** Mail scanners, messengers and Google's consent page carry the real link in a parameter. */
+function listRedirectTargets({ parameters }: MapLink): MapLink[] {
+  return [...parameters.values()]
+    .filter((value) => WEB_SCHEME.test(value))
+    .flatMap((value) => parseLink(value) ?? []);
+}
+
+/** Returns the links in `text`, then their redirect targets. The `https://` prefix is optional. */
 export function findLinks(text: string): MapLink[] {
-  return text.split(/\s+/).flatMap((word) => parseLink(word) ?? []);
+  const links = text.split(/\s+/).flatMap((word) => parseLink(word) ?? []);
+  return [...links, ...links.flatMap(listRedirectTargets)];
 }

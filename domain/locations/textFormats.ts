@@ -10,6 +10,8 @@ const COMMA_DECIMAL = String.raw`([+-]?\d+,\d+)°?`;
 const ANGLE = String.raw`(\d[\d.,°'" ]*?)`;
 const HEMISPHERE = '([NSEW])';
 const SEPARATOR = '[,;/ ]';
+const LABELLED_LATITUDE = '"?lat(?:itude)?[".]?[:= ]+(.+?)';
+const LABELLED_LONGITUDE = '"?(?:lng|lon|long|longitude)[".]?[:= ]+(.+?)';
 
 interface TextFormat {
   pattern: RegExp;
@@ -63,10 +65,15 @@ const TEXT_FORMATS: readonly TextFormat[] = [
   // 52,52; 13,405
   defineFormat(`${COMMA_DECIMAL}(?:, | ?; ?| )${COMMA_DECIMAL}`, parseDecimalPair),
   // Latitude: 52.52, Longitude: 13.405
-  defineFormat(
-    `lat(?:itude)?[:= ]+${DECIMAL}${SEPARATOR}+(?:lng|lon|long|longitude)[:= ]+${DECIMAL}`,
-    parseDecimalPair,
+  defineFormat(`${LABELLED_LATITUDE}${SEPARATOR}+${LABELLED_LONGITUDE}`, (lat, lng) =>
+    parseCoordinateText(`${lat}; ${lng}`),
   ),
+  // "lon": 13.405, "lat": 52.52
+  defineFormat(`${LABELLED_LONGITUDE}${SEPARATOR}+${LABELLED_LATITUDE}`, (lng, lat) =>
+    parseCoordinateText(`${lat}; ${lng}`),
+  ),
+  // GPS: 52.52, 13.405
+  defineFormat('(?:gps|(?:gps )?coordinates|location|position): ?(.+)', parseCoordinateText),
   // 52°31'12"N 13°24'18"E
   defineFormat(
     `${ANGLE}${HEMISPHERE}${SEPARATOR}*${ANGLE}${HEMISPHERE}`,
@@ -89,15 +96,16 @@ const TEXT_FORMATS: readonly TextFormat[] = [
   defineFormat(String.raw`(\w+\+\w*)`, decodePlusCode),
 ];
 
-/** Replaces typographic marks with ASCII ones, and removes enclosing brackets. */
+/** Replaces typographic marks with ASCII ones, and removes enclosing brackets and a full stop. */
 function normalizeNotation(text: string): string {
   return text
     .replace(/[−–—]/g, '-')
+    .replace(/[，،]/g, ',')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘]/g, "'")
     .replace(/[″”“]/g, '"')
     .replace(/\s+/g, ' ')
-    .replace(/^[([ ]+|[)\] ]+$/g, '');
+    .replace(/^[([{ ]+|[)\]}. ]+$/g, '');
 }
 
 /** Parses text that is one position and nothing else. The result can be out of range. */

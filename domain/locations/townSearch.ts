@@ -6,7 +6,7 @@ const APOSTROPHES = /['`‘’ʻʼ]/g;
 const WORD_SEPARATORS = /[\s\-–.,/()]+/g;
 const PLAIN_NAME = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 
-export interface TownIndex extends TownList {
+interface TownIndex extends TownList {
   nameKeys: string[];
   regionKeys: string[];
 }

@@ -27,10 +27,17 @@ defineScreen('locations-delete', 'data=sample', async (page) => {
   await tapButton(page, 'Delete location');
 });
 
-defineScreen('location-picker-empty', '', async (page) => {
+async function openLocationPicker(page) {
   await openMenuSection(page, 'Templates');
   await tapButton(page, 'New template');
   await tapButton(page, /^Location,/);
+}
+
+defineScreen('location-picker-empty', '', openLocationPicker);
+
+defineScreen('location-picker-room', '', async (page) => {
+  await openLocationPicker(page);
+  await fillField(page, 'Room, address or map link', 'Room B204');
 });
 
 defineScreen('location-picker-crowded', 'data=crowded', async (page) => {

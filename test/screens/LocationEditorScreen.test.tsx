@@ -95,6 +95,12 @@ describe('pasting', () => {
     expect(screen.queryByText(UNREADABLE_MESSAGE)).toBeNull();
   });
 
+  it('takes the name from a link', async () => {
+    await pasteClipboard('https://www.google.com/maps/place/Linden+Studio/@52.5,13.4,15z');
+
+    expect(listFieldValues()).toEqual(['Linden Studio', '52.5, 13.4', '']);
+  });
+
   it('explains a short link', async () => {
     await pasteClipboard('https://maps.app.goo.gl/Ab12');
 

@@ -107,6 +107,32 @@ describe('the picker', () => {
     expect(screen.getByRole('button', { name: 'Location, Pool' })).toBeOnTheScreen();
   });
 
+  it('selects a typed room in one tap', async () => {
+    await typeText('Search locations', 'Room B204');
+    await pressButton(/^Use this as the location/);
+
+    expect(screen.getByRole('button', { name: 'Location, Room B204' })).toBeOnTheScreen();
+  });
+
+  it('selects the place of a pasted link in one tap', async () => {
+    await typeText('Search locations', 'https://maps.apple.com/?ll=1.5,2.5&q=Pool');
+    await pressButton(/^Use this as the location/);
+
+    expect(screen.getByRole('button', { name: 'Location, Pool' })).toBeOnTheScreen();
+  });
+
+  it('refuses a link without coordinates', async () => {
+    await typeText('Search locations', 'https://maps.app.goo.gl/Ab12');
+
+    expect(screen.getByText("Couldn't read coordinates")).toBeOnTheScreen();
+  });
+
+  it('does not offer to save a name twice', async () => {
+    await typeText('Search locations', 'hall');
+
+    expect(screen.queryByText('Use this as the location')).toBeNull();
+  });
+
   it('clears a new location that Undo removes', async () => {
     await createPool();
     await pressButton('Undo');
