@@ -29,23 +29,23 @@ const NON_PACKAGE_NOTICES = [
     text: readPackageFile('@expo-google-fonts/inter/LICENSE_FONT'),
   },
   { id: 'Material Icons', license: 'Apache-2.0', text: `By Google.\n\n${APACHE_LICENSE}` },
+  // From the podspecs and Gradle files in node_modules. Only podspecs there state a license.
   {
     id: 'Native libraries',
     license: 'Various',
     text: `The packages in this list link these libraries on iOS or Android.
 
-      BSD 2-Clause: MapLibre Native, libavif.
-
-      BSD 3-Clause: double-conversion, glog, libwebp.
-
-      BSD, MIT and Apache 2.0: Glide.
+      MIT: fast_float, fmt, Hermes, Yoga.
 
       Boost Software License: Boost.
 
-      MIT: fmt, Fresco, Hermes, SDWebImage, Yoga.
+      Apache 2.0: Folly.
 
-      Apache 2.0: Android Image Cropper, AndroidSVG, AndroidX, Firebase Messaging, Folly, Kotlin,
-      Material Components, Media3, OkHttp, ShortcutBadger.
+      Under the terms that their publishers distribute with them: Android Image Cropper,
+      AndroidSVG, AndroidX, Apache Commons Codec and IO, Brotli, double-conversion, fbjni, Firebase
+      Messaging, Fresco, Glide and its plugins, glog, Google Play services Location, Kotlin, libavif,
+      MapLibre Native, Material Components, OkHttp, Okio, Pika, SDWebImage and its coders,
+      ShortcutBadger, SoLoader, zstd-kmp.
 
       ${APACHE_LICENSE}`,
   },

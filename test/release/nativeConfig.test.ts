@@ -74,6 +74,13 @@ describe('the Android configuration', () => {
     });
   });
 
+  it('keeps a left-to-right layout, which the time grid assumes', () => {
+    expect(android.strings.resources.string).toContainEqual({
+      $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+      _: 'false',
+    });
+  });
+
   it('raises the AsyncStorage limit to 512 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
@@ -86,6 +93,10 @@ describe('the Android configuration', () => {
 describe('the iOS configuration', () => {
   it('has no entitlement', () => {
     expect(ios.entitlements).toEqual({});
+  });
+
+  it('keeps a left-to-right layout, which the time grid assumes', () => {
+    expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
   });
 
   it('has no background mode', () => {
