@@ -46,6 +46,14 @@ export function ToastHost(): ReactElement | null {
       AccessibilityInfo.announceForAccessibilityWithOptions(toast.message, { queue: true });
   }, [toast, isScreenReaderEnabled]);
 
+  // Over a tall sheet, the Undo of an earlier change would cover the sheet's close button.
+  useEffect(() => {
+    return overlayStore.subscribe(({ sheets }, previousState) => {
+      const hasNewSheet = sheets.length > previousState.sheets.length;
+      if (hasNewSheet && toastStore.getState().toast?.onUndo) hideToast();
+    });
+  }, [overlayStore, toastStore, hideToast]);
+
   if (!toast) return null;
   const { message, tone, onUndo } = toast;
   const bottom = Math.max(insets.bottom, keyboardHeight) + TAB_BAR_HEIGHT + 12 + modeBarInset;

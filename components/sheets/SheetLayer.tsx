@@ -91,7 +91,8 @@ export function SheetLayer({ sheet, isTop }: SheetLayerProps): ReactElement {
         animationConfigs={SLIDE_ANIMATION}
         topInset={insets.top}
         bottomInset={keyboardHeight}
-        // The margin is not part of `topInset`: after a resize, the library ignores a move to position 0.
+        // The margin is not part of `topInset`, which would put a tall sheet at position 0. On a
+        // phone, the library ignores a move to that position when the keyboard resizes the container.
         maxDynamicContentSize={availableHeight - TOP_MARGIN}
         handleComponent={SheetHandle}
         backgroundComponent={null}

@@ -111,6 +111,15 @@ describe('a toast', () => {
     expect(undoButton).not.toBeOnTheScreen();
   });
 
+  it('hides Undo when a sheet opens', async () => {
+    await renderApp({ records });
+    await addEvent();
+
+    await pressButton('Add event');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('keeps Undo for a minute with a screen reader', async () => {
     await renderAppWithScreenReader();
     await addEvent();
