@@ -28,8 +28,11 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
   tag: { fontFamily: bold, fontSize: 11, lineHeight: 14 },
+  block: { fontFamily: semiBold, fontSize: 11, lineHeight: 14, letterSpacing: -0.2 },
   caption: { fontFamily: regular, fontSize: 10.5, lineHeight: 14 },
   micro: { fontFamily: semiBold, fontSize: 8.5, lineHeight: 12 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export const STRUCK_THROUGH: TextStyle = { textDecorationLine: 'line-through' };

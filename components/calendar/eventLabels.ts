@@ -3,6 +3,7 @@ import { findSoleClient, formatEventTitle } from '@/domain/events/eventTitle';
 import type { ClockFormat } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
 import type { PlannerData } from '@/types/planner.types';
+import { memoizeByIdentity } from '@/utils/memoize';
 
 export const STATUS_LABELS = {
   scheduled: null,
@@ -10,13 +11,22 @@ export const STATUS_LABELS = {
   noShow: 'No-show',
 } as const;
 
-/** Returns the first name of the event's only client, or else its title. */
+function getFirstWord(name: string): string {
+  return name.split(' ', 1).join('');
+}
+
+const countFirstWords = memoizeByIdentity((clients: PlannerData['clients']) =>
+  clients.countBy(({ name }) => getFirstWord(name)),
+);
+
+/** Returns the name of the event's only client, as short as stays unambiguous, or else its title. */
 export function formatShortTitle(event: CalendarEvent, clients: PlannerData['clients']): string {
   const clientName = findSoleClient(event, clients)?.name;
   if (!clientName) return event.title;
-  const [firstWord = clientName] = clientName.split(' ');
+  const firstWord = getFirstWord(clientName);
   // An abbreviation or a title, such as "J." or "Mrs", identifies nobody.
-  return /\.$|^(mr|mrs|ms|dr)$/i.test(firstWord) ? clientName : firstWord;
+  const isFirstName = !/\.$|^(mr|mrs|ms|dr)$/i.test(firstWord);
+  return isFirstName && countFirstWords(clients).get(firstWord) === 1 ? firstWord : clientName;
 }
 
 /** Returns, for example, "Maya Lind · Maths, Wed 10 Mar · 10:00 – 11:30". */

@@ -5,11 +5,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { addPeriods, getPeriod } from '@/domain/calendar/period';
 import { useCalendarActions, useCalendarState } from '@/hooks/useCalendar';
 import { useSetting } from '@/hooks/usePlanner';
+import type { CalendarView } from '@/types/calendar.types';
 import type { DateRange } from '@/types/date.types';
 
 /** The looping carousel reuses three items for the previous, the visible and the next period. */
 export const ITEM_INDEXES = [0, 1, 2];
-const ITEM_COUNT = 3;
+const ITEM_COUNT = ITEM_INDEXES.length;
 const NEIGHBOR_MOUNT_DELAY_MS = 80;
 
 export interface Pager {
@@ -41,7 +42,7 @@ export function usePager(): Pager {
   const weekStart = useSetting('weekStart');
   const { advancePages } = useCalendarActions();
   const [initialItemIndex] = useState(visibleItemIndex);
-  const [viewWithNeighbors, setViewWithNeighbors] = useState<string | null>(null);
+  const [viewWithNeighbors, setViewWithNeighbors] = useState<CalendarView | null>(null);
   const progress = useSharedValue(initialItemIndex);
 
   // `onSnapToItem` misses pages during fast swipes, so the page follows the rounded progress.

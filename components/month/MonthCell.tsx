@@ -1,4 +1,3 @@
-import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -8,12 +7,12 @@ import { DayButton } from '@/components/calendar/DayButton';
 import { DayNumber } from '@/components/calendar/DayNumber';
 import { formatShortTitle } from '@/components/calendar/eventLabels';
 import { BlockOutline, getBlockHighlight } from '@/components/timeGrid/BlockOutline';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { TEXT_STYLES } from '@/constants/typography';
+import { STRUCK_THROUGH, TEXT_STYLES } from '@/constants/typography';
 import { useCalendarMode, useDayEvents, useDayMarkers } from '@/hooks/useCalendar';
 import type { LocalDate } from '@/types/date.types';
 import { formatCount } from '@/utils/text';
+
+import { MonthMarkers } from './MonthMarkers';
 
 const DATE_ROW_HEIGHT = 29;
 const CHIP_HEIGHT = 17;
@@ -29,17 +28,16 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   line: {
-    ...TEXT_STYLES.tag,
+    ...TEXT_STYLES.block,
     position: 'absolute',
     lineHeight: CHIP_HEIGHT,
-    letterSpacing: -0.2,
+
     paddingLeft: 2,
     overflow: 'hidden',
     borderRadius: 4,
     borderLeftWidth: 2.5,
     borderColor: 'transparent',
   },
-  cancelledLine: { textDecorationLine: 'line-through' },
 });
 
 interface MonthCellProps {
@@ -59,13 +57,16 @@ export function MonthCell({
   width,
   height,
 }: MonthCellProps): ReactElement {
-  const { today, clients, colors, getShades, getDayTint, onMarkersPress } = useCalendarContext();
+  const { today, clients, colors, getShades, getDayTint } = useCalendarContext();
   const events = useDayEvents(date);
   const markers = useDayMarkers(date, today);
   const highlights = useCalendarMode(
     useShallow((mode) => events.map((event) => getBlockHighlight(event, events, mode))),
   );
 
+  const summary =
+    formatCount(events.length, 'event') +
+    (highlights.includes('overlap') ? ', a copy overlaps' : '');
   const lineCount = Math.min(
     Math.max(Math.floor((height - DATE_ROW_HEIGHT + 2) / LINE_HEIGHT), 1),
     MAX_LINE_COUNT,
@@ -89,7 +90,7 @@ export function MonthCell({
     <>
       <DayButton
         date={date}
-        summary={formatCount(events.length, 'event')}
+        summary={summary}
         style={[
           styles.cell,
           {
@@ -113,7 +114,7 @@ export function MonthCell({
               allowFontScaling={false}
               style={[
                 styles.line,
-                event.status === 'cancelled' && styles.cancelledLine,
+                event.status === 'cancelled' && STRUCK_THROUGH,
                 getLineFrame(index),
                 { color: text, backgroundColor: soft, borderColor: solid },
               ]}
@@ -143,27 +144,15 @@ export function MonthCell({
         )}
       </DayButton>
       {markers.length > 0 && (
-        <Touchable
-          testID={`markers-${date}`}
-          label={markers.map((marker) => marker.label).join(', ')}
-          hitSlop={4}
-          onPress={() => onMarkersPress(date)}
-          className="absolute w-4 items-center justify-center"
-          style={{
+        <MonthMarkers
+          date={date}
+          markers={markers}
+          frame={{
             left: left + Math.min(width / 2 + 11, width - 14),
-            top: top + 1,
+            top,
             height: DATE_ROW_HEIGHT,
           }}
-        >
-          {uniqBy(markers, 'type').map(({ type, icon, color, isOutlined }) => (
-            <Icon
-              key={type}
-              name={type === 'tracker' && !isOutlined ? 'change-circle' : icon}
-              size={13}
-              color={getShades(color).solid}
-            />
-          ))}
-        </Touchable>
+        />
       )}
     </>
   );

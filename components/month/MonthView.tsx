@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { PeriodCarousel } from '@/components/calendar/PeriodCarousel';
 import { usePager } from '@/components/calendar/usePager';
 import { AppText } from '@/components/ui/AppText';
-import { useStores } from '@/hooks/useAppContext';
+import { useModeBarInset } from '@/hooks/useCalendar';
 import { useSetting } from '@/hooks/usePlanner';
 import { formatWeekday } from '@/utils/dateFormat';
 import { getLocalMonth, listWeekdays } from '@/utils/localDate';
@@ -23,7 +22,7 @@ export function MonthView({ width, height }: MonthViewProps): ReactElement {
   const pager = usePager();
   const weekStart = useSetting('weekStart');
   // The month does not scroll, so it shrinks to keep its last row above the copy bar.
-  const barInset = useStore(useStores().modeStore, (state) => state.barInset);
+  const barInset = useModeBarInset();
   const pageHeight = height - WEEKDAY_ROW_HEIGHT - barInset;
 
   return (

@@ -26,7 +26,7 @@ export function getBlockHighlight(
 interface BlockOutlineProps {
   highlight: BlockHighlight;
   eventColor: string;
-  frame: Pick<ViewStyle, 'top' | 'left' | 'width' | 'height'>;
+  frame: ViewStyle;
 }
 
 export function BlockOutline({ highlight, eventColor, frame }: BlockOutlineProps): ReactElement {

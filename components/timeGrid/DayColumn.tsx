@@ -5,14 +5,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { useCalendarContext } from '@/components/calendar/CalendarContext';
 import { layOutDay } from '@/domain/calendar/dayLayout';
 import type { EventDrag } from '@/domain/calendar/eventDrag';
-import { SLOT_MINUTES } from '@/domain/calendar/slots';
-import { useCalendarMode, useCalendarState, useDayEvents } from '@/hooks/useCalendar';
+import { useCalendarMode, useDayEvents } from '@/hooks/useCalendar';
 import type { LocalDate } from '@/types/date.types';
-import { toMinuteOfDay } from '@/utils/localTime';
 
 import { getBlockHighlight } from './BlockOutline';
 import { EventBlock } from './EventBlock';
-import { POINTS_PER_MINUTE } from './gridGeometry';
 import { NowLine } from './NowLine';
 
 // React Compiler does not memoize the elements of a mapped list one by one.
@@ -26,15 +23,12 @@ interface DayColumnProps {
 }
 
 export function DayColumn({ date, width, isTinted, onDragStart }: DayColumnProps): ReactElement {
-  const { today, colors, selectionShades, getDayTint } = useCalendarContext();
+  const { today, colors, getDayTint } = useCalendarContext();
   const dayEvents = useDayEvents(date);
   const [initialEventIds] = useState(() => dayEvents.map((event) => event.id));
   const blocks = layOutDay(dayEvents, date);
   const highlights = useCalendarMode(
     useShallow((mode) => blocks.map(({ event }) => getBlockHighlight(event, dayEvents, mode))),
-  );
-  const selectedTime = useCalendarState(({ selectedSlot }) =>
-    selectedSlot?.date === date ? selectedSlot.time : null,
   );
 
   return (
@@ -48,18 +42,6 @@ export function DayColumn({ date, width, isTinted, onDragStart }: DayColumnProps
         backgroundColor: isTinted ? getDayTint(date) : undefined,
       }}
     >
-      {selectedTime && (
-        <View
-          testID="selected-slot"
-          className="absolute inset-x-0 rounded-md border-2"
-          style={{
-            top: toMinuteOfDay(selectedTime) * POINTS_PER_MINUTE,
-            height: SLOT_MINUTES * POINTS_PER_MINUTE,
-            borderColor: selectionShades.solid,
-            backgroundColor: selectionShades.soft,
-          }}
-        />
-      )}
       {blocks.map((block, index) => (
         <MemoizedEventBlock
           key={block.event.id}

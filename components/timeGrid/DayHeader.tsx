@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useCalendarContext } from '@/components/calendar/CalendarContext';
 import { DayButton } from '@/components/calendar/DayButton';
 import { DayNumber } from '@/components/calendar/DayNumber';
-import { AppText } from '@/components/ui/AppText';
+import { TEXT_STYLES } from '@/constants/typography';
 import { getDayEvents } from '@/domain/events/eventQueries';
 import { useDayMarkers } from '@/hooks/useCalendar';
 import { usePlannerData } from '@/hooks/usePlanner';
@@ -40,13 +40,15 @@ export function DayHeader({ date, width, hasDateLabel }: DayHeaderProps): ReactE
           date={date}
           style={{ alignItems: 'center', gap: 2, paddingTop: 8, paddingBottom: 3 }}
         >
-          <AppText
-            variant="tag"
+          <Text
             allowFontScaling={false}
-            color={date === today ? todayShades.text : colors.foregroundMuted}
+            style={[
+              TEXT_STYLES.block,
+              { color: date === today ? todayShades.text : colors.foregroundMuted },
+            ]}
           >
             {formatDate(date, 'shortWeekday').slice(0, isCompact ? 2 : 3)}
-          </AppText>
+          </Text>
           <DayNumber date={date} size={isCompact ? 'small' : 'large'} />
         </DayButton>
       )}

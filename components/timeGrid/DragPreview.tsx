@@ -10,13 +10,13 @@ import { FLOATING_SHADOW } from '@/constants/palette';
 import { getBlockSpan } from '@/domain/calendar/dayLayout';
 import { applyDragOffset, type EventDrag } from '@/domain/calendar/eventDrag';
 import { getDayEvents, hasOverlap } from '@/domain/events/eventQueries';
-import { formatEventTimeRange } from '@/domain/events/eventTime';
+import { formatEventTimeRange, listEventDates } from '@/domain/events/eventTime';
 import { useServices } from '@/hooks/useAppContext';
 import { useVisiblePeriod } from '@/hooks/useCalendar';
 import { useEventRescheduling } from '@/hooks/useEventRescheduling';
 import { usePlannerData } from '@/hooks/usePlanner';
 import { useToast } from '@/hooks/useToast';
-import { addDays, getDayDifference } from '@/utils/localDate';
+import { addDays, countRangeDays, getDayDifference } from '@/utils/localDate';
 
 import { BlockOutline } from './BlockOutline';
 import { BLOCK_RADIUS, getVerticalFrame } from './gridGeometry';
@@ -47,7 +47,7 @@ export function DragPreview({
   const { showToast } = useToast();
   const rescheduleEvent = useEventRescheduling();
   const { fromDate, toDate } = useVisiblePeriod();
-  const dayWidth = pageWidth / (getDayDifference(fromDate, toDate) + 1);
+  const dayWidth = pageWidth / countRangeDays({ fromDate, toDate });
   const {
     status,
     stepCount,
@@ -62,7 +62,10 @@ export function DragPreview({
   const event = applyDragOffset(drag, { dayCount, stepCount });
   const date = drag.type === 'move' ? addDays(drag.date, dayCount) : drag.date;
   const isOverlapping = usePlannerData((plannerData) =>
-    hasOverlap(event, getDayEvents(plannerData, date)),
+    hasOverlap(
+      event,
+      listEventDates(event).flatMap((eventDate) => getDayEvents(plannerData, eventDate)),
+    ),
   );
   const hasChanged =
     event.start !== drag.event.start || event.durationMin !== drag.event.durationMin;

@@ -7,13 +7,14 @@ import { formatEventAccessibilityLabel } from '@/components/calendar/eventLabels
 import { NavigateButton } from '@/components/locations/NavigateButton';
 import { BrandGradient } from '@/components/ui/BrandGradient';
 import { ON_GRADIENT_COLOR } from '@/constants/palette';
+import { STRUCK_THROUGH, TEXT_STYLES } from '@/constants/typography';
 import type { BlockLayout } from '@/domain/calendar/dayLayout';
 import type { EventDrag } from '@/domain/calendar/eventDrag';
 import { listEventDates } from '@/domain/events/eventTime';
 import type { LocalDate } from '@/types/date.types';
 
 import { type BlockHighlight, BlockOutline } from './BlockOutline';
-import { BLOCK_TEXT_STYLES, getBlockText } from './blockText';
+import { BLOCK_TEXT_STYLES, getBlockText, getTextFrameWidth } from './blockText';
 import { BLOCK_RADIUS, getVerticalFrame, WIDE_COLUMN_WIDTH } from './gridGeometry';
 
 const LONG_PRESS_DELAY_MS = 300;
@@ -27,7 +28,7 @@ const PADDINGS = {
 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const SCALE_IN = ZoomIn.duration(180);
+const SCALE_IN = ZoomIn.duration(160).withInitialValues({ transform: [{ scale: 0.8 }] });
 
 const styles = StyleSheet.create({
   block: {
@@ -36,9 +37,7 @@ const styles = StyleSheet.create({
     borderRadius: BLOCK_RADIUS,
     borderLeftWidth: COLOR_BAR_WIDTH,
   },
-  // Wider than any line, so that only the explicit line breaks apply.
-  text: { width: 1200, pointerEvents: 'none' },
-  cancelledText: { textDecorationLine: 'line-through' },
+  text: { pointerEvents: 'none' },
 });
 
 interface EventBlockProps extends BlockLayout {
@@ -75,20 +74,17 @@ export function EventBlock({
   const width = Math.max(columnSpan * columnWidth - gap, 1);
   const { top, height } = getVerticalFrame({ startMinute, endMinute });
   const size = width + gap >= WIDE_COLUMN_WIDTH ? 'wide' : 'narrow';
-  const textStyles = BLOCK_TEXT_STYLES[size];
+  const textStyle = BLOCK_TEXT_STYLES[size];
   const { paddingLeft } = PADDINGS[size];
   const paddingTop = Math.max(
-    Math.min(PADDINGS[size].paddingTop, (height - textStyles.title.lineHeight) / 2),
+    Math.min(PADDINGS[size].paddingTop, (height - textStyle.lineHeight) / 2),
     0,
   );
   const navigableLocationId = size === 'wide' ? event.locationId : null;
   const textWidth =
     width - COLOR_BAR_WIDTH - paddingLeft - (navigableLocationId ? NAVIGATE_BUTTON_SIZE : 0);
-  const { title, detail } = getBlockText(
-    event,
-    { width: textWidth, height: height - paddingTop, size },
-    context,
-  );
+  const textArea = { width: textWidth, height: height - paddingTop, size } as const;
+  const { title, detail } = getBlockText(event, textArea, context);
   const label = formatEventAccessibilityLabel(event, context.clients, context.clock);
   const BlockPressable = isNew ? AnimatedPressable : Pressable;
 
@@ -126,14 +122,25 @@ export function EventBlock({
           <Text
             allowFontScaling={false}
             style={[
-              textStyles.title,
+              textStyle,
               styles.text,
-              isCancelled && styles.cancelledText,
-              { color: textColor, paddingLeft, paddingTop },
+              isCancelled && STRUCK_THROUGH,
+              {
+                color: textColor,
+                paddingLeft,
+                paddingTop,
+                width: paddingLeft + getTextFrameWidth(textArea),
+              },
             ]}
           >
-            {title}
-            {detail !== '' && <Text style={textStyles.detail}>{detail}</Text>}
+            {size === 'wide' ? (
+              <>
+                {title}
+                <Text style={TEXT_STYLES.metadata}>{detail}</Text>
+              </>
+            ) : (
+              title + detail
+            )}
           </Text>
         )}
       </BlockPressable>

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { PeriodCarousel } from '@/components/calendar/PeriodCarousel';
 import { usePager } from '@/components/calendar/usePager';
 import { FLOATING_BAR_INSET } from '@/constants/layout';
-import { useStores } from '@/hooks/useAppContext';
+import { useModeBarInset } from '@/hooks/useCalendar';
 
 import { DragPreview } from './DragPreview';
 import { GRID_HEIGHT, GUTTER_WIDTH } from './gridGeometry';
@@ -23,7 +21,7 @@ interface TimeGridProps {
 
 /** Lets the last slots scroll clear of the toast and the copy bar. */
 function BottomSpacer(): ReactElement {
-  const barInset = useStore(useStores().modeStore, (state) => state.barInset);
+  const barInset = useModeBarInset();
   return <View style={{ height: Math.max(barInset + 8, FLOATING_BAR_INSET) }} />;
 }
 
@@ -56,7 +54,8 @@ export function TimeGrid({ width }: TimeGridProps): ReactElement {
       </View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} className="flex-1">
-          <Animated.ScrollView
+          <ScrollView
+            scrollEventThrottle={16}
             testID="time-grid-scroll"
             ref={scrollRef}
             scrollEnabled={drag === null}
@@ -86,7 +85,7 @@ export function TimeGrid({ width }: TimeGridProps): ReactElement {
               )}
             </View>
             <BottomSpacer />
-          </Animated.ScrollView>
+          </ScrollView>
         </View>
       </GestureDetector>
     </>

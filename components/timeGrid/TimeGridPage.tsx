@@ -12,6 +12,7 @@ import { listDates } from '@/utils/localDate';
 
 import { DayColumn } from './DayColumn';
 import { POINTS_PER_MINUTE } from './gridGeometry';
+import { SelectedSlot } from './SelectedSlot';
 
 interface TimeGridPageProps extends DateRange {
   width: number;
@@ -58,6 +59,7 @@ export function TimeGridPage({
           onDragStart={onDragStart}
         />
       ))}
+      <SelectedSlot dates={dates} dayWidth={dayWidth} />
     </View>
   );
 }

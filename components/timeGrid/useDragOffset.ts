@@ -5,6 +5,7 @@ import {
   type SharedValue,
   useAnimatedReaction,
   useFrameCallback,
+  useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -28,16 +29,18 @@ interface DragState extends DragOffset {
  */
 export function useDragOffset(
   pointer: SharedValue<DragPointer>,
-  { scrollRef, scrollOffset, viewportHeight }: GridScroll,
+  { scrollRef, getViewport }: GridScroll,
   dayWidth: number,
 ): DragState {
-  const [initialScrollOffset] = useState(() => scrollOffset.get());
+  const [viewport] = useState(getViewport);
+  // The scroll view is locked during a drag, so only the frame callback changes its offset.
+  const scrollOffset = useSharedValue(viewport.offset);
   const [state, setState] = useState<DragState>({ status: 'down', dayCount: 0, stepCount: 0 });
 
   useAnimatedReaction(
     () => {
       const { status, translationX, translationY } = pointer.get();
-      const distanceY = translationY + scrollOffset.get() - initialScrollOffset;
+      const distanceY = translationY + scrollOffset.get() - viewport.offset;
       return {
         status,
         dayCount: Math.round(translationX / dayWidth),
@@ -57,22 +60,15 @@ export function useDragOffset(
     const { status, viewportY, translationY } = pointer.get();
     // Only the edge that the finger moves towards scrolls.
     const edgeDepth =
-      translationY < 0 ? EDGE_HEIGHT - viewportY : viewportY - (viewportHeight.get() - EDGE_HEIGHT);
+      translationY < 0 ? EDGE_HEIGHT - viewportY : viewportY - (viewport.height - EDGE_HEIGHT);
     if (status !== 'moving' || edgeDepth <= 0 || Math.abs(translationY) < STEP_HEIGHT) return;
     const distance =
       Math.min(edgeDepth / EDGE_HEIGHT, 1) *
       MAX_SCROLL_POINTS_PER_MS *
       (timeSincePreviousFrame ?? 0);
-    const maxOffset = Math.max(
-      GRID_HEIGHT + EDGE_HEIGHT - viewportHeight.get(),
-      scrollOffset.get(),
-    );
-    scrollTo(
-      scrollRef,
-      0,
-      clamp(scrollOffset.get() + Math.sign(translationY) * distance, 0, maxOffset),
-      false,
-    );
+    const maxOffset = Math.max(GRID_HEIGHT + EDGE_HEIGHT - viewport.height, viewport.offset);
+    scrollOffset.set(clamp(scrollOffset.get() + Math.sign(translationY) * distance, 0, maxOffset));
+    scrollTo(scrollRef, 0, scrollOffset.get(), false);
   });
 
   return state;

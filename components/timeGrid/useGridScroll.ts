@@ -1,14 +1,6 @@
 import { useRef } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import type Animated from 'react-native-reanimated';
-import {
-  type AnimatedRef,
-  type ScrollHandlerProcessed,
-  type SharedValue,
-  useAnimatedRef,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+import { type AnimatedRef, useAnimatedRef } from 'react-native-reanimated';
 
 import { getInitialHour } from '@/domain/calendar/initialHour';
 import { getPeriod } from '@/domain/calendar/period';
@@ -20,28 +12,19 @@ import { HOUR_HEIGHT } from './gridGeometry';
 /** Keeps the first hour's label in view. */
 const TOP_MARGIN = 12;
 
-export interface GridScroll {
-  scrollRef: AnimatedRef<Animated.ScrollView>;
-  scrollOffset: SharedValue<number>;
-  viewportHeight: SharedValue<number>;
-  onScroll: ScrollHandlerProcessed;
-  onLayout: (event: LayoutChangeEvent) => void;
+export interface GridScroll extends Pick<ScrollViewProps, 'onLayout' | 'onScroll'> {
+  scrollRef: AnimatedRef<ScrollView>;
+  getViewport: () => { offset: number; height: number };
 }
 
 /** Tracks the grid's vertical scroll view, and scrolls it to the initial hour on its first layout. */
 export function useGridScroll(): GridScroll {
   const { calendarStore, clockStore } = useStores();
   const { getPlannerData } = usePlannerActions();
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const viewportHeight = useSharedValue(0);
-  const hasScrolledRef = useRef(false);
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const viewportRef = useRef({ offset: 0, height: 0 });
 
-  function onLayout({ nativeEvent }: LayoutChangeEvent): void {
-    viewportHeight.set(nativeEvent.layout.height);
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+  function scrollToInitialHour(): void {
     const { view, focusedDate } = calendarStore.getState();
     const period = getPeriod(view, focusedDate, getPlannerData().settings);
     const hour = getInitialHour(getPlannerData(), period, clockStore.getState().now);
@@ -51,5 +34,15 @@ export function useGridScroll(): GridScroll {
     });
   }
 
-  return { scrollRef, scrollOffset, viewportHeight, onLayout, onScroll };
+  return {
+    scrollRef,
+    getViewport: () => ({ ...viewportRef.current }),
+    onScroll: ({ nativeEvent }) => {
+      viewportRef.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout: ({ nativeEvent }) => {
+      if (viewportRef.current.height === 0) scrollToInitialHour();
+      viewportRef.current.height = nativeEvent.layout.height;
+    },
+  };
 }

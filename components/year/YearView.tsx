@@ -1,11 +1,10 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { PeriodCarousel } from '@/components/calendar/PeriodCarousel';
 import { usePager } from '@/components/calendar/usePager';
-import { useStores } from '@/hooks/useAppContext';
+import { useModeBarInset } from '@/hooks/useCalendar';
 import { createLocalDate, getLocalMonth, getYear } from '@/utils/localDate';
 
 import { YearMonth } from './YearMonth';
@@ -46,7 +45,7 @@ function YearPage({ year, width, height }: YearPageProps): ReactElement {
 
 export function YearView({ width, height }: YearViewProps): ReactElement {
   const pager = usePager();
-  const pageHeight = height - useStore(useStores().modeStore, (state) => state.barInset);
+  const pageHeight = height - useModeBarInset();
   return (
     <PeriodCarousel
       pager={pager}

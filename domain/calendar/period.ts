@@ -12,7 +12,7 @@ import {
   listDates,
 } from '@/utils/localDate';
 
-export type WeekSettings = Pick<Settings, 'weekDays' | 'weekStart'>;
+type WeekSettings = Pick<Settings, 'weekDays' | 'weekStart'>;
 
 /** From the shortest period to the longest. */
 export const CALENDAR_VIEWS: readonly CalendarView[] = ['day', 'week', 'month', 'year'];

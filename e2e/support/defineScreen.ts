@@ -11,9 +11,11 @@ const COLOR_SCHEMES = ['light', 'dark'];
 const SETTLE_MS = 500;
 
 async function setAppearance(page, viewport, colorScheme) {
+  const isResizing = page.viewportSize().width !== viewport.width;
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(SETTLE_MS);
+  // After a resize the calendar lays out again, and only then does an open sheet slide into position.
+  await page.waitForTimeout(isResizing ? 3 * SETTLE_MS : SETTLE_MS);
 }
 
 async function captureScreenshots(page, name) {
