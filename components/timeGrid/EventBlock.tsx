@@ -81,9 +81,9 @@ export function EventBlock({
     0,
   );
   const navigableLocationId = size === 'wide' ? event.locationId : null;
-  const textWidth =
-    width - COLOR_BAR_WIDTH - paddingLeft - (navigableLocationId ? NAVIGATE_BUTTON_SIZE : 0);
-  const textArea = { width: textWidth, height: height - paddingTop, size } as const;
+  const textWidth = width - COLOR_BAR_WIDTH - paddingLeft;
+  const titleWidth = textWidth - (navigableLocationId ? NAVIGATE_BUTTON_SIZE : 0);
+  const textArea = { width: textWidth, titleWidth, height: height - paddingTop, size } as const;
   const { title, detail } = getBlockText(event, textArea, context);
   const label = formatEventAccessibilityLabel(event, context.clients, context.clock);
   const BlockPressable = isNew ? AnimatedPressable : Pressable;

@@ -34,7 +34,7 @@ export function MarkerPill({ date, markers, text }: MarkerPillProps): ReactEleme
       label={label}
       hitSlop={hasLabel ? 2 : 8}
       onPress={() => onMarkersPress(date)}
-      className={`max-w-full flex-row items-center justify-center rounded-full border ${hasLabel ? 'h-7 gap-1.5 px-2.5' : 'h-5 min-w-6.5 px-0.5'}`}
+      className={`flex-row items-center justify-center rounded-full border ${hasLabel ? 'h-7 max-w-52 shrink gap-1.5 px-2.5' : 'h-5 min-w-6.5 px-0.5'}`}
       style={isOutlined ? { borderColor: solid } : { borderColor: soft, backgroundColor: soft }}
     >
       {iconMarkers.map((marker) => (

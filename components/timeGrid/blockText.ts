@@ -23,6 +23,8 @@ export const BLOCK_TEXT_STYLES = { wide: TEXT_STYLES.chip, narrow: TEXT_STYLES.b
 
 interface TextArea {
   width: number;
+  /** Less than `width` when a button is beside the title. */
+  titleWidth: number;
   height: number;
   size: keyof typeof BLOCK_TEXT_STYLES;
 }
@@ -68,7 +70,7 @@ export function getBlockText(
     };
   }
 
-  const wrapLength = area.width / (fontSize * MEAN_CHARACTER_WIDTH_EM);
+  const wrapLength = area.titleWidth / (fontSize * MEAN_CHARACTER_WIDTH_EM);
   const titleLines = wrapWords(title, wrapLength).slice(
     0,
     Math.min(lineCount - 1, MAX_TITLE_LINE_COUNT),
