@@ -14,6 +14,16 @@ async function swipeToMay(page) {
   }).toPass({ intervals: [100] });
 }
 
+/** Chromium ignores a tap that interrupts a fling. */
+async function waitForScrollEnd(page) {
+  const getScrollTop = () => page.getByTestId('agenda-list').evaluate((list) => list.scrollTop);
+  await expect(async () => {
+    const previousScrollTop = await getScrollTop();
+    await page.waitForTimeout(500);
+    expect(await getScrollTop()).toBe(previousScrollTop);
+  }).toPass();
+}
+
 test.beforeEach(async ({ page }) => {
   await openPreview(page, 'data=sample');
   await openTab(page, 'Agenda');
@@ -28,6 +38,7 @@ test('swiping up loads the days after the first page', async ({ page }) => {
 test('a scrolled Agenda follows a setting that changes while it is covered', async ({ page }) => {
   await swipeToMay(page);
 
+  await waitForScrollEnd(page);
   await openMenuSection(page, 'Settings');
   await tapControl(page, 'radio', '12 h');
   await tapButton(page, 'Back');

@@ -79,6 +79,8 @@ defineScreen('client-picker-crowded', 'data=crowded', async (page) => {
 
 defineScreen('client-picker-booking', 'data=sample', async (page) => {
   await tapButton(page, 'Add event');
+  // While the sheet slides in, Playwright's retries would scroll the client row.
+  await page.getByRole('heading', { name: 'Add event' }).tap({ trial: true });
   await tapButton(page, 'Find or add a client');
   await tapControl(page, 'radio', /^Tess Moor/);
   await expect(page.getByTestId('sheet-backdrop')).toHaveCount(1);
