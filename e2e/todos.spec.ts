@@ -90,7 +90,7 @@ test('a swipe reveals Delete', async ({ page }) => {
 
   await swipeFinger(page, { x: 310, y: rowY }, { x: 40, y: rowY });
   await page.waitForTimeout(SETTLE_MS);
-  await page.getByLabel('Delete').nth(1).tap();
+  await page.getByLabel('Delete').tap();
 
   await expectTodoTexts(page, ['Milk', 'Tea']);
 });

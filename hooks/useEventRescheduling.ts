@@ -17,11 +17,13 @@ export function useEventRescheduling(): (
     const hasMoved = rescheduledEvent.start !== event.start;
     if (!hasMoved && rescheduledEvent.durationMin === event.durationMin) return;
     const { clock } = getPlannerData().settings;
+    const isRebooked = hasMoved && event.status === 'cancelled';
+    const status = isRebooked ? 'scheduled' : event.status;
     const result = hasMoved
-      ? `moved to ${formatEventStart(rescheduledEvent, clock)}`
+      ? `${isRebooked ? 'rebooked for' : 'moved to'} ${formatEventStart(rescheduledEvent, clock)}`
       : `is now ${formatEventTimeRange(rescheduledEvent, clock)}`;
     commitChanges(
-      saveEvent(getPlannerData(), rescheduledEvent, createId),
+      saveEvent(getPlannerData(), { ...rescheduledEvent, status }, createId),
       `${event.title} ${result}`,
     );
     playHaptic('success');

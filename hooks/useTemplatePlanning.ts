@@ -1,6 +1,7 @@
 import { addTemplateEvent } from '@/domain/events/eventChanges';
 import { createEventFromTemplate } from '@/domain/events/eventFactory';
 import { formatEventStart } from '@/domain/events/eventTime';
+import { formatEventTitle } from '@/domain/events/eventTitle';
 import { applyChangeSet, mergeChangeSets } from '@/domain/planner/changeSet';
 import { applyWeeklyOption, type WeeklyOption } from '@/domain/weekly/templateRules';
 import type { Client } from '@/types/client.types';
@@ -41,7 +42,7 @@ export function useTemplatePlanning(): (
     playHaptic('success');
     return commitChanges(
       mergeChangeSets([eventChanges, ruleChanges]),
-      `${event.title} added · ${startText}`,
+      `${formatEventTitle(event, getPlannerData().clients)} added · ${startText}`,
     );
   };
 }

@@ -34,7 +34,7 @@ export function TemplateEditorScreen({ route }: RootScreenProps<'TemplateEditor'
     (plannerData) =>
       template && findPrimaryRule(plannerData, template, toLocalDateTime(clock.getNow())),
   );
-  const saveTemplate = useTemplateSaving(primaryRule?.id, firstEventStart);
+  const saveTemplate = useTemplateSaving(primaryRule?.id, route.params);
   const form = useRecordForm(templateFormSchema, () => ({
     ...(template ??
       createTemplate(createId(), clock.getNow(), {

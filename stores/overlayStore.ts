@@ -18,7 +18,6 @@ export interface OverlayState {
   openSheet: (content: ReactElement, onClose?: () => void) => void;
   /** Closes the sheet and runs `action`. Does nothing for a closed sheet, so a double tap acts once. */
   closeSheet: (sheetId: number, action?: () => void) => void;
-  closeAllSheets: () => void;
   removeSheet: (sheetId: number) => void;
 }
 
@@ -49,7 +48,6 @@ export function createOverlayStore(): StoreApi<OverlayState> {
       action?.();
       openSheet.onClose?.();
     },
-    closeAllSheets: () => get().sheets.forEach((sheet) => get().closeSheet(sheet.id)),
     removeSheet: (sheetId) => set({ sheets: get().sheets.filter((sheet) => sheet.id !== sheetId) }),
   }));
 }

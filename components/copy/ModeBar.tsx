@@ -12,7 +12,7 @@ import { useModeActions } from '@/hooks/useCalendar';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 const BAR_MARGIN = 10;
-const TEXT_PROPS = { color: ON_GRADIENT_COLOR, numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const TEXT_PROPS = { color: ON_GRADIENT_COLOR, numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 
 interface ModeBarProps {
   title: string;

@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/sheets/Sheet';
 import { TemplateGrid } from '@/components/templates/TemplateGrid';
+import { Button } from '@/components/ui/Button';
+import { createTemplateSource } from '@/domain/calendar/copySource';
 import { findRecord } from '@/domain/planner/plannerData';
-import { getTemplateTime } from '@/domain/templates/templateTime';
 import { useCalendarState, useModeActions } from '@/hooks/useCalendar';
 import { useCalendarNavigation } from '@/hooks/useCalendarNavigation';
 import { usePlannerActions, usePlannerData } from '@/hooks/usePlanner';
@@ -16,6 +18,7 @@ interface TemplateSourceSheetProps {
 
 /** Makes the chosen template the source of copy mode. */
 export function TemplateSourceSheet({ clientId }: TemplateSourceSheetProps): ReactElement {
+  const navigation = useNavigation();
   const { commitChanges, getPlannerData } = usePlannerActions();
   const { startCopyMode } = useModeActions();
   const { closeSheet } = useSheet();
@@ -24,15 +27,16 @@ export function TemplateSourceSheet({ clientId }: TemplateSourceSheetProps): Rea
   const client = usePlannerData(({ clients }) => findRecord(clients, clientId));
 
   function copyTemplate(template: Template): void {
-    const { templates, events } = getPlannerData();
-    if (!templates.has(template.id)) commitChanges({ templates: { put: [template] } });
+    if (!getPlannerData().templates.has(template.id))
+      commitChanges({ templates: { put: [template] } });
     openCalendar(focusedDate);
-    startCopyMode({
-      type: 'template',
-      templateId: template.id,
-      clientId,
-      defaultTime: getTemplateTime(template, events),
-    });
+    startCopyMode(createTemplateSource(getPlannerData(), template, clientId));
+  }
+
+  function openTemplateEditor(): void {
+    // The editor returns to the screen under it.
+    openCalendar(focusedDate);
+    navigation.navigate('TemplateEditor', { copySource: { clientId } });
   }
 
   return (
@@ -41,6 +45,13 @@ export function TemplateSourceSheet({ clientId }: TemplateSourceSheetProps): Rea
       subtitle="Choose one, then tap each slot or day"
     >
       <TemplateGrid onSelect={(template) => closeSheet(() => copyTemplate(template))} />
+      <Button
+        label="New template"
+        icon="add"
+        variant="dashed"
+        size="compact"
+        onPress={() => closeSheet(openTemplateEditor)}
+      />
     </Sheet>
   );
 }

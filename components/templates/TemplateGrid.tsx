@@ -16,7 +16,8 @@ import { formatDuration } from '@/utils/dateFormat';
 import { createSearchMatcher, normalizeSearchText } from '@/utils/text';
 
 const MIN_SEARCHABLE_COUNT = 9;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
+/** In a narrower window, in unscaled points, two columns break a word of 8 letters. */
+const MIN_TWO_COLUMN_WIDTH = 335;
 
 interface TemplateSection {
   title: string;
@@ -59,7 +60,8 @@ function useTemplateSections(): TemplateSection[] {
 
 export function TemplateGrid({ onSelect }: TemplateGridProps): ReactElement {
   const sections = useTemplateSections();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const [query, setQuery] = useState('');
   const isMatch = createSearchMatcher(query);
   const matchingSections = sections
@@ -83,10 +85,7 @@ export function TemplateGrid({ onSelect }: TemplateGridProps): ReactElement {
         <Section key={title} title={title}>
           <View className="-m-1 flex-row flex-wrap">
             {templates.map((template) => (
-              <View
-                key={template.id}
-                className={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'w-full p-1' : 'w-1/2 p-1'}
-              >
+              <View key={template.id} className={hasTwoColumns ? 'w-1/2 p-1' : 'w-full p-1'}>
                 <Card className="grow justify-center">
                   <Row
                     title={template.name}

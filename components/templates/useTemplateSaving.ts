@@ -1,4 +1,6 @@
 import { useDialogs } from '@/components/sheets/useDialogs';
+import { createTemplateSource } from '@/domain/calendar/copySource';
+import { findRecord } from '@/domain/planner/plannerData';
 import { getFirstUnstartedDate } from '@/domain/weekly/ruleDates';
 import {
   applyWeeklyOption,
@@ -7,10 +9,12 @@ import {
   type TemplateFormValues,
 } from '@/domain/weekly/templateRules';
 import { useServices } from '@/hooks/useAppContext';
+import { useModeActions } from '@/hooks/useCalendar';
 import { usePlannerActions } from '@/hooks/usePlanner';
 import { useTemplatePlanning } from '@/hooks/useTemplatePlanning';
 import type { LocalDateTime } from '@/types/date.types';
 import type { Template, WeeklyRule } from '@/types/event.types';
+import type { RootStackParamList } from '@/types/navigation.types';
 import { getDatePart, toLocalDateTime } from '@/utils/localTime';
 import { formatCount } from '@/utils/text';
 
@@ -20,11 +24,12 @@ import { formatCount } from '@/utils/text';
  */
 export function useTemplateSaving(
   primaryRuleId: string | undefined,
-  firstEventStart: LocalDateTime | undefined,
+  { firstEventStart, firstEventClientId, copySource }: RootStackParamList['TemplateEditor'],
 ): (values: TemplateFormValues) => Promise<boolean> {
   const { clock, createId } = useServices();
   const { commitChanges, getPlannerData } = usePlannerActions();
   const { chooseOption } = useDialogs();
+  const { startCopyMode } = useModeActions();
   const planTemplate = useTemplatePlanning();
   const getNow = (): LocalDateTime => toLocalDateTime(clock.getNow());
 
@@ -62,12 +67,18 @@ export function useTemplateSaving(
       ? getDatePart(firstEventStart)
       : getFirstUnstartedDate(time, now);
     const weeklyOption = { ruleId: primaryRuleId, weekdays, time, startDate, editedRules };
-    if (firstEventStart) return planTemplate(template, firstEventStart, undefined, weeklyOption);
+    if (firstEventStart) {
+      const client = findRecord(getPlannerData().clients, firstEventClientId);
+      return planTemplate(template, firstEventStart, client, weeklyOption);
+    }
 
     const ruleChanges = applyWeeklyOption(getPlannerData(), template, weeklyOption, now, createId);
-    return commitChanges(
+    const isStored = await commitChanges(
       { ...ruleChanges, templates: { put: [template] } },
       `${template.name} saved`,
     );
+    if (isStored && copySource)
+      startCopyMode(createTemplateSource(getPlannerData(), template, copySource.clientId));
+    return isStored;
   };
 }

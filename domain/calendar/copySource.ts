@@ -2,9 +2,24 @@ import { addTemplateEvent } from '@/domain/events/eventChanges';
 import { createEventCopy, createEventFromTemplate } from '@/domain/events/eventFactory';
 import { findEvent } from '@/domain/events/eventQueries';
 import { findRecord } from '@/domain/planner/plannerData';
+import { getTemplateTime } from '@/domain/templates/templateTime';
 import type { CalendarSlot, CopySource } from '@/types/calendar.types';
+import type { Template } from '@/types/event.types';
 import type { ChangeSet, PlannerData } from '@/types/planner.types';
 import { getTimePart, joinDateTime } from '@/utils/localTime';
+
+export function createTemplateSource(
+  { events }: PlannerData,
+  template: Template,
+  clientId: string | null,
+): CopySource {
+  return {
+    type: 'template',
+    templateId: template.id,
+    clientId,
+    defaultTime: getTemplateTime(template, events),
+  };
+}
 
 /** Returns `undefined` when the source no longer exists. */
 export function getCopySourceTitle(

@@ -1,5 +1,5 @@
 import { defineScreen } from '@/e2e/support/defineScreen';
-import { fillField, openMenuSection, tapButton, tapSlot } from '@/e2e/support/preview';
+import { fillField, openMenuSection, tapButton, tapControl, tapSlot } from '@/e2e/support/preview';
 
 for (const [state, query] of Object.entries({
   empty: '',
@@ -26,4 +26,9 @@ defineScreen('template-editor-discard', 'data=sample', async (page) => {
   await openGymTemplate(page);
   await fillField(page, 'Name', 'Swimming');
   await tapButton(page, 'Back');
+});
+
+defineScreen('template-source', '', async (page) => {
+  await tapControl(page, 'switch', 'Copy mode');
+  await tapButton(page, 'Use a template');
 });

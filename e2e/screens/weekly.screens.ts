@@ -1,12 +1,8 @@
 import { defineScreen } from '@/e2e/support/defineScreen';
 import { fillField, openMenuSection, tapButton, tapControl } from '@/e2e/support/preview';
 
-/** Playwright scrolls the page to reach a target that is still sliding in. */
-const ANIMATION_MS = 700;
-
 async function openWeeklyRules(page) {
   await openMenuSection(page, 'Weekly events');
-  await page.waitForTimeout(ANIMATION_MS);
 }
 
 async function openYogaRule(page) {
@@ -17,7 +13,6 @@ async function openYogaRule(page) {
 async function openTimeOff(page) {
   await openWeeklyRules(page);
   await tapButton(page, /^Time off/);
-  await page.waitForTimeout(ANIMATION_MS);
 }
 
 async function pickDate(page, rowName, date) {

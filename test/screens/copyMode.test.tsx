@@ -13,7 +13,7 @@ import {
   swipePage,
   toggleCopyMode,
 } from '@/test/support/calendar';
-import { openTab, pressButton, pressRadio } from '@/test/support/interactions';
+import { openTab, pressButton, pressRadio, typeText } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const gym = createEventFixture({ title: 'Gym', start: '2027-03-09T18:00' });
@@ -96,6 +96,22 @@ describe('with a template as the source', () => {
     expect(listStoredStarts(services)).toEqual(['2027-03-15T06:00', '2027-03-16T14:00']);
   });
 
+  it('makes a new template the source, for the same client', async () => {
+    await renderApp({ records: { clients: [createClientFixture({ name: 'Maya Lind' })] } });
+    await openTab('Clients');
+    await pressButton(/^Maya Lind/);
+    await pressButton('Book');
+    await pressButton('New template');
+    await typeText('Name', 'Boxing');
+
+    await pressButton('Save template');
+    await pressSlot('2027-03-12', '10:00');
+
+    expect(listBlockLabels('2027-03-12')).toEqual([
+      'Maya Lind · Boxing, Fri 12 Mar · 10:00 – 11:00',
+    ]);
+  });
+
   it('books for the client whose detail started it', async () => {
     await renderApp({
       records: { templates, clients: [createClientFixture({ name: 'Maya Lind' })] },
@@ -162,6 +178,14 @@ describe('"Move to…"', () => {
     await pressSlot('2027-03-18', '07:30');
 
     expect(listStoredStarts(services)).toEqual(['2027-03-18T07:30']);
+  });
+
+  it('schedules a cancelled event again', async () => {
+    const { repository } = await startMoving({ events: [{ ...gym, status: 'cancelled' }] }, /^Gym/);
+
+    await pressSlot('2027-03-12', '07:30');
+
+    expect(repository.records.events).toMatchObject([{ status: 'scheduled' }]);
   });
 
   it('moves only one occurrence of a weekly event', async () => {
