@@ -18,9 +18,12 @@ import { formatEventSchedule } from '@/domain/events/eventTime';
 import { findRecord } from '@/domain/planner/plannerData';
 import { formatReminderLead } from '@/domain/reminders/reminderLead';
 import { formatRecurrence } from '@/domain/weekly/recurrenceText';
+import { useToday } from '@/hooks/useClock';
 import { usePlannerData, useSetting } from '@/hooks/usePlanner';
 import { useSheet } from '@/hooks/useSheet';
 import { useTheme } from '@/hooks/useTheme';
+import { getYear } from '@/utils/localDate';
+import { joinDetails } from '@/utils/text';
 
 import { EventActions } from './EventActions';
 
@@ -38,6 +41,7 @@ export function EventDetailSheet({ eventId }: EventDetailSheetProps): ReactEleme
   const { closeSheet } = useSheet();
   const { getShades } = useTheme();
   const openDirections = useDirections();
+  const today = useToday();
   const clock = useSetting('clock');
   const currentEvent = usePlannerData((plannerData) => findEvent(plannerData, eventId));
   // A deleted event stays on the sheet while the sheet slides out.
@@ -63,10 +67,15 @@ export function EventDetailSheet({ eventId }: EventDetailSheetProps): ReactEleme
     comment !== null ||
     reminderLeadMin !== null;
 
+  const otherYear = getYear(event.start) !== getYear(today) && `${getYear(event.start)}`;
+
   return (
     <Sheet
       title={event.title}
-      subtitle={[formatEventSchedule(event, clock), rule && formatRecurrence(rule)]
+      subtitle={[
+        joinDetails(formatEventSchedule(event, clock), otherYear),
+        rule && formatRecurrence(rule),
+      ]
         .filter(Boolean)
         .join('\n')}
       leading={

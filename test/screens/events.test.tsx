@@ -147,6 +147,17 @@ describe('the event detail', () => {
     expect(services.repository.records.events.map((event) => event.start)).toEqual(expectedStarts);
   });
 
+  it('shows the year of an event in another year', async () => {
+    await renderApp({
+      records: { events: [createEventFixture({ start: '2028-01-01T18:00' })] },
+      now: '2027-12-30T09:00',
+    });
+
+    await pressButton(/^Gym/);
+
+    expect(screen.getByText('Sat 1 Jan · 18:00 – 19:00 · 2028')).toBeOnTheScreen();
+  });
+
   it('deletes the event', async () => {
     await openEvent();
 
