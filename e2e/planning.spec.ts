@@ -2,8 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import {
   fillField,
+  getSlotPoint,
   openMenuSection,
   openPreview,
+  scrollToTime,
   tapButton,
   tapControl,
   tapSlot,
@@ -42,6 +44,19 @@ test('adds a copy on a tap on top of another event', async ({ page }) => {
   await expect(
     page.getByLabel('Lunch, Sat 13 Mar · 13:00 – 14:00, overlaps another event'),
   ).toBeVisible();
+});
+
+test('keeps a new block at its slot after a scroll', async ({ page }) => {
+  await openPreview(page, 'data=sample');
+  await tapSlot(page, '2027-03-14', '13:00');
+  await tapButton(page, /^Gym, 1 h/);
+
+  await scrollToTime(page, '10:00');
+  await page.waitForTimeout(1500);
+
+  const slotPoint = await getSlotPoint(page, '2027-03-14', '13:00');
+  const block = await page.getByLabel(/^Gym, Sun 14 Mar/).boundingBox();
+  expect(Math.abs(slotPoint.y - block.y)).toBeLessThan(20);
 });
 
 test('dismisses a sheet on a downward swipe', async ({ page }) => {

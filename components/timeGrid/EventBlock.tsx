@@ -28,7 +28,7 @@ const PADDINGS = {
 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const SCALE_IN = ZoomIn.duration(160).withInitialValues({ transform: [{ scale: 0.8 }] });
+const SCALE_IN = ZoomIn.duration(160);
 
 const styles = StyleSheet.create({
   block: {
