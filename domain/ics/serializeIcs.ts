@@ -17,7 +17,7 @@ import { getDatePart, getMinuteDifference, joinDateTime } from '@/utils/localTim
 import { COLOR_PROPERTY, CONTROL_CHARACTERS, PRODUCT_ID, WEEKDAY_CODES } from './icsFormat';
 import type { IncrementalTask } from './incrementalTask';
 
-export interface ExportOptions {
+interface ExportOptions {
   now: Date;
   /** The IANA zone that a calendar without floating times should assume. */
   timeZone: string;

@@ -13,7 +13,7 @@ export interface PagedCollection {
   pageByRecordId: Map<string, Page>;
 }
 
-export interface PageUpdate {
+interface PageUpdate {
   /** The collection's pages after the change. */
   pages: Page[];
   addedPages: Page[];

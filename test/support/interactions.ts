@@ -5,7 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 let touchCount = 0;
 
 /** Runs the events of one touch, and waits for the updates that they cause. */
-export async function performTouch(fireEvents) {
+async function performTouch(fireEvents) {
   touchCount++;
   await act(async () => {
     fireEvents();
