@@ -92,6 +92,6 @@ module.exports = defineConfig([
     ],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  // The peer libraries are installed only by `npm run benchmark`.
-  { files: ['benchmarks/**'], rules: { 'import/no-unresolved': 'off' } },
+  // These directories have their own package.json, which `npm ci` does not install.
+  { files: ['benchmarks/**', 'scripts/map/**'], rules: { 'import/no-unresolved': 'off' } },
 ]);
