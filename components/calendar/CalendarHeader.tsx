@@ -7,7 +7,7 @@ import { useDateTimePicker } from '@/components/sheets/useDateTimePicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { CALENDAR_VIEWS } from '@/domain/calendar/period';
-import { listEventsStartingBetween } from '@/domain/events/eventQueries';
+import { countEventsStartingBetween } from '@/domain/events/eventQueries';
 import {
   useCalendarActions,
   useCalendarMode,
@@ -32,7 +32,7 @@ function usePeriodHeading(): { overline: string; title: string } {
   const today = useToday();
   const { width } = useWindowDimensions();
   const yearEventCount = usePlannerData((plannerData) =>
-    view === 'year' ? listEventsStartingBetween(plannerData, fromDate, toDate).length : 0,
+    view === 'year' ? countEventsStartingBetween(plannerData, fromDate, toDate) : 0,
   );
   const year = `${getYear(focusedDate)}`;
   if (view === 'year') return { overline: formatCount(yearEventCount, 'event'), title: year };

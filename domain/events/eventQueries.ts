@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy';
+
 import { findOccurrence, getDayOccurrences } from '@/domain/weekly/occurrences';
 import type { LocalDate } from '@/types/date.types';
 import type { CalendarEvent } from '@/types/event.types';
@@ -13,12 +15,13 @@ export function findEvent(plannerData: PlannerData, eventId: string): CalendarEv
   return plannerData.events.get(eventId) ?? findOccurrence(plannerData.weeklyRules, eventId);
 }
 
+function listUnsortedDayEvents(schedule: Schedule, date: LocalDate): CalendarEvent[] {
+  return [...schedule.eventsByDate.get(date, []), ...getDayOccurrences(schedule.weeklyRules, date)];
+}
+
 /** Returns the stored events and weekly occurrences that touch `date`, in start order. */
 export function getDayEvents(schedule: Schedule, date: LocalDate): CalendarEvent[] {
-  return [
-    ...schedule.eventsByDate.get(date, []),
-    ...getDayOccurrences(schedule.weeklyRules, date),
-  ].sort(compareEvents);
+  return listUnsortedDayEvents(schedule, date).sort(compareEvents);
 }
 
 /** Returns the events and occurrences that start in the inclusive range, in start order. */
@@ -29,6 +32,19 @@ export function listEventsStartingBetween(
 ): CalendarEvent[] {
   return listDates(fromDate, toDate).flatMap((date) =>
     getDayEvents(schedule, date).filter((event) => event.start.startsWith(date)),
+  );
+}
+
+/** Counts what `listEventsStartingBetween` returns, without sorting it. */
+export function countEventsStartingBetween(
+  schedule: Schedule,
+  fromDate: LocalDate,
+  toDate: LocalDate,
+): number {
+  return sumBy(
+    listDates(fromDate, toDate),
+    (date) =>
+      listUnsortedDayEvents(schedule, date).filter((event) => event.start.startsWith(date)).length,
   );
 }
 

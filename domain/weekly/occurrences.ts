@@ -19,21 +19,24 @@ export function isUnstoredOccurrence(event: CalendarEvent): boolean {
   return event.id.includes(ID_SEPARATOR);
 }
 
-const getOccurrenceFactory = memoizeByIdentity((rule: WeeklyRule) =>
-  memoizeByValue((date: LocalDate) =>
-    createEvent({
-      ...pickSharedFields(rule),
-      id: rule.id + ID_SEPARATOR + date,
-      title: rule.title,
-      templateId: rule.templateId,
-      start: joinDateTime(date, rule.time),
-      allDay: rule.allDay,
-      kind: rule.templateId ? 'template' : 'oneTime',
-      weeklyRuleId: rule.id,
-      occurrenceDate: date,
-    }),
-  ),
-);
+const getOccurrenceFactory = memoizeByIdentity((rule: WeeklyRule) => {
+  const baseEvent = createEvent({
+    ...pickSharedFields(rule),
+    id: rule.id,
+    title: rule.title,
+    templateId: rule.templateId,
+    start: joinDateTime(rule.startDate, rule.time),
+    allDay: rule.allDay,
+    kind: rule.templateId ? 'template' : 'oneTime',
+    weeklyRuleId: rule.id,
+  });
+  return memoizeByValue((date: LocalDate) => ({
+    ...baseEvent,
+    id: rule.id + ID_SEPARATOR + date,
+    start: joinDateTime(date, rule.time),
+    occurrenceDate: date,
+  }));
+});
 
 /** Returns the rule's occurrence on `date` as an event: the same object while the rule is unchanged. */
 export function getOccurrence(rule: WeeklyRule, date: LocalDate): CalendarEvent {

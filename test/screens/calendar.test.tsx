@@ -98,6 +98,21 @@ describe('drawing', () => {
     expect(within(screen.getByTestId('day-2027-03-09')).getByText('+4')).toBeOnTheScreen();
   });
 
+  it('counts an event across New Year once in the year view', async () => {
+    await renderApp({
+      records: {
+        events: [
+          createEventFixture({ start: '2026-12-31T23:30' }),
+          createEventFixture({ start: '2027-12-31T23:30' }),
+        ],
+      },
+    });
+
+    await pressRadio('Year');
+
+    expect(screen.getByText('1 event')).toBeOnTheScreen();
+  });
+
   it('moves the now line to the next day at midnight', async () => {
     await renderApp({ now: '2027-03-10T23:59:59' });
 
