@@ -11,14 +11,21 @@ const RANGE_SIZE = 256;
 /** Latin with its extensions and accents, Cyrillic and punctuation. mapAssets.ts lists the same ranges. */
 const RANGE_STARTS = [0, 256, 512, 768, 1024, 7680, 8192];
 
-/** MapLibre Native draws nothing of a tile that has a label in a missing range. */
+/**
+ * MapLibre Native draws nothing of a tile that has a label in a missing range.
+ * @param {string} text
+ * @returns {boolean}
+ */
 export function hasGlyphs(text) {
   return [...text].every((character) =>
     RANGE_STARTS.includes(Math.floor(character.codePointAt(0) / RANGE_SIZE) * RANGE_SIZE),
   );
 }
 
-/** Returns the signed distance field glyph files by file name. */
+/**
+ * Returns the signed distance field glyph files by file name.
+ * @returns {Promise<Record<string, Buffer>>}
+ */
 export async function createGlyphFiles() {
   const font = await readFile(FONT_PATH);
   const files = {};

@@ -5,12 +5,19 @@ import { gzipSync } from 'node:zlib';
 import Pbf from 'pbf';
 import { Compression, TileType, zxyToTileId } from 'pmtiles';
 
+/** @typedef {import('./tiles.js').Tile} Tile */
+/** @typedef {{ tileId: number, runLength: number, offset: number, length: number }} DirectoryEntry */
+
 const HEADER_BYTES = 127;
 const LEAF_ENTRY_COUNT = 2048;
 /** West, south, east and north in degrees: all of Web Mercator. */
 const WORLD_BOUNDS = [-180, -85.0511, 180, 85.0511];
 
-/** An entry with `runLength` 0 points to a leaf directory, any other to a tile. */
+/**
+ * An entry with `runLength` 0 points to a leaf directory, any other to a tile.
+ * @param {DirectoryEntry[]} entries
+ * @returns {Buffer}
+ */
 function encodeDirectory(entries) {
   const pbf = new Pbf();
   pbf.writeVarint(entries.length);
@@ -23,7 +30,11 @@ function encodeDirectory(entries) {
   return gzipSync(pbf.finish());
 }
 
-/** Stores identical tiles, such as those of bare land, once. */
+/**
+ * Stores identical tiles, such as those of bare land, once.
+ * @param {Tile[]} tiles
+ * @returns {{ tileEntries: DirectoryEntry[], tileData: Buffer, uniqueTileCount: number }}
+ */
 function packTiles(tiles) {
   const sortedTiles = tiles
     .map(({ zoom, x, y, data }) => ({
@@ -52,6 +63,10 @@ function packTiles(tiles) {
   return { tileEntries, tileData: Buffer.concat(blobs), uniqueTileCount: blobs.length };
 }
 
+/**
+ * @param {DirectoryEntry[]} tileEntries
+ * @returns {{ rootDirectory: Buffer, leafDirectories: Buffer }}
+ */
 function packDirectories(tileEntries) {
   const rootEntries = [];
   const leaves = [];
@@ -70,6 +85,13 @@ function packDirectories(tileEntries) {
   return { rootDirectory: encodeDirectory(rootEntries), leafDirectories: Buffer.concat(leaves) };
 }
 
+/**
+ * @param {Buffer[]} sections
+ * @param {number} tileCount
+ * @param {number} uniqueTileCount
+ * @param {number} maxZoom
+ * @returns {Buffer}
+ */
 function encodeHeader(sections, tileCount, uniqueTileCount, maxZoom) {
   const header = Buffer.alloc(HEADER_BYTES);
   let position = header.write('PMTiles\x03');
@@ -101,6 +123,12 @@ function encodeHeader(sections, tileCount, uniqueTileCount, maxZoom) {
   return header;
 }
 
+/**
+ * @param {Tile[]} tiles
+ * @param {number} maxZoom
+ * @param {object} metadata
+ * @returns {Buffer}
+ */
 export function createArchive(tiles, maxZoom, metadata) {
   const { tileEntries, tileData, uniqueTileCount } = packTiles(tiles);
   const { rootDirectory, leafDirectories } = packDirectories(tileEntries);

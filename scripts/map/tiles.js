@@ -1,6 +1,8 @@
 import GeoJSONVT from 'geojson-vt';
 import vtPbf from 'vt-pbf';
 
+/** @typedef {{ zoom: number, x: number, y: number, data: Uint8Array }} Tile */
+
 /** MapLibre scales the tiles of this zoom for all higher ones. */
 export const MAX_TILE_ZOOM = 7;
 
@@ -8,11 +10,23 @@ export const MAX_TILE_ZOOM = 7;
 const EXTENT = 8192;
 const INDEX_OPTIONS = { maxZoom: MAX_TILE_ZOOM, extent: EXTENT, tolerance: 6, buffer: 64 };
 
+/**
+ * @param {{ tags: { minZoom?: number } | null }} feature
+ * @param {number} zoom
+ * @returns {boolean}
+ */
 function isVisibleAtZoom({ tags }, zoom) {
   return zoom === MAX_TILE_ZOOM || (tags?.minZoom ?? 0) <= zoom;
 }
 
-/** Returns `null` for a tile without features. */
+/**
+ * Returns `null` for a tile without features.
+ * @param {[string, GeoJSONVT][]} layerIndexes
+ * @param {number} zoom
+ * @param {number} x
+ * @param {number} y
+ * @returns {Uint8Array | null}
+ */
 function encodeTile(layerIndexes, zoom, x, y) {
   const layers = {};
   for (const [name, index] of layerIndexes) {
@@ -25,7 +39,11 @@ function encodeTile(layerIndexes, zoom, x, y) {
   return vtPbf.fromGeojsonVt(layers, { version: 2, extent: EXTENT });
 }
 
-/** Cuts GeoJSON features, by layer name, into Mapbox Vector Tiles. */
+/**
+ * Cuts GeoJSON features, by layer name, into Mapbox Vector Tiles.
+ * @param {Record<string, GeoJSON.Feature[]>} featuresByLayer
+ * @returns {Tile[]}
+ */
 export function createTiles(featuresByLayer) {
   const layerIndexes = Object.entries(featuresByLayer).map(([name, features]) => [
     name,
